@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import type { FieldMessages } from './fields';
+
+/** Every error of the API: its stable code, HTTP status and usual message. */
+export const errorCatalogue = {
+  invalid_request: [400, 'The request could not be understood.'],
+  unauthenticated: [401, 'Sign in to continue.'],
+  not_on_roster: [401, "This account isn't on the engineer roster."],
+  wrong_password: [401, "That password isn't right. Try again or reset it."],
+  session_ended: [401, 'Your session has ended. Sign in again.'],
+  not_found: [404, 'There is nothing at this address.'],
+  job_not_found: [404, 'This job is no longer assigned to you.'],
+  request_timeout: [408, 'The request took too long to arrive.'],
+  id_taken: [409, 'That id already belongs to a different change.'],
+  move_not_allowed: [409, "The job can't move to that status."],
+  job_cancelled: [409, 'The office has cancelled this job.'],
+  another_job_active: [409, 'Finish your current job before starting another.'],
+  too_large: [413, 'The request is too large.'],
+  unsupported_type: [
+    415,
+    'The request is not in a format that this route takes.',
+  ],
+  too_many_attempts: [429, 'Too many attempts. Try again later.'],
+  internal: [500, 'Something went wrong on the server. Try again shortly.'],
+  unavailable: [503, 'The server is unavailable. Try again shortly.'],
+} as const satisfies Record<string, readonly [number, string]>;
+
+export type ErrorCode = keyof typeof errorCatalogue;
+
+/** `code` is open-ended, so that an installed app reads a newer server's errors. */
+export const errorReplySchema = z.object({
+  code: z.string(),
+  message: z.string(),
+  fields: z.record(z.string(), z.string()).optional(),
+});
+export type ErrorReply = z.infer<typeof errorReplySchema>;
+
+interface RefusalDetails {
+  message?: string;
+  fields?: FieldMessages;
+  retryAfterSeconds?: number;
+}
+
+/** A rule's "no", with a message fit to show. */
+export class Refusal extends Error {
+  readonly code: ErrorCode;
+  readonly status: number;
+  readonly fields?: FieldMessages;
+  readonly retryAfterSeconds?: number;
+
+  constructor(code: ErrorCode, details: RefusalDetails = {}) {
+    const [status, message] = errorCatalogue[code];
+    super(details.message ?? message);
+    this.name = 'Refusal';
+    this.code = code;
+    this.status = status;
+    this.fields = details.fields;
+    this.retryAfterSeconds = details.retryAfterSeconds;
+  }
+
+  toReply(): ErrorReply {
+    return { code: this.code, message: this.message, fields: this.fields };
+  }
+}
