@@ -3,8 +3,9 @@ import { daySchema, idSchema, instantSchema } from './fields';
 
 export const passwordLength = { min: 15, max: 128 } as const;
 
-/** The form in which two addresses are compared. */
-export const normaliseEmail = (email: string) => email.trim().toLowerCase();
+/** The form in which two addresses are compared. Phone keyboards curl an apostrophe. */
+export const normaliseEmail = (email: string) =>
+  email.trim().toLowerCase().replace(/’/g, "'");
 
 // Loose on purpose: the roster, and not a pattern, decides who gets in.
 export const emailSchema = z

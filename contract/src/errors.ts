@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { FieldMessages } from './fields';
+import { fieldMessages, type FieldMessages } from './fields';
 
 /** Every error of the API: its stable code, HTTP status and usual message. */
 export const errorCatalogue = {
@@ -15,7 +15,7 @@ export const errorCatalogue = {
   move_not_allowed: [409, "The job can't move to that status."],
   job_cancelled: [409, 'The office has cancelled this job.'],
   another_job_active: [409, 'Finish your current job before starting another.'],
-  too_large: [413, 'The request is too large.'],
+  too_large: [413, 'The request is larger than 1 MB.'],
   unsupported_type: [
     415,
     'The request is not in a format that this route takes.',
@@ -61,4 +61,15 @@ export class Refusal extends Error {
   toReply(): ErrorReply {
     return { code: this.code, message: this.message, fields: this.fields };
   }
+}
+
+export function parseOrRefuse<T>(schema: z.ZodType<T>, input: unknown): T {
+  const { data, error } = schema.safeParse(input);
+  if (error) {
+    throw new Refusal('invalid_request', {
+      message: error.issues[0]?.message,
+      fields: fieldMessages(error),
+    });
+  }
+  return data;
 }

@@ -77,6 +77,7 @@ export const jobSchema = z.object({
   status: jobStatusSchema,
   createdAt: storedTime,
   updatedAt: storedTime,
+  closedAt: storedTime.nullable(),
   customer: customerSchema,
   appliances: z.array(customerApplianceSchema),
   /** In the order that the moves were made, whatever their times say. */

@@ -77,5 +77,10 @@ export function withMove(job: Job, move: AnyMove): Job {
     lat,
     lng,
   };
-  return { ...job, status: toStatus, events: [...job.events, event] };
+  return {
+    ...job,
+    status: toStatus,
+    closedAt: isClosed(toStatus) ? at : null,
+    events: [...job.events, event],
+  };
 }

@@ -1,0 +1,46 @@
+import { jobListSchema, moveSchema } from '@fluebook/contract';
+import type { FastifyReply } from 'fastify';
+import type { Routes } from '../../context';
+import { idParams } from '../../http/input';
+import { noContent } from '../../http/replies';
+import { jobListJson } from './jobList';
+import { hasMove, holdJob, moveJob } from './moves';
+
+export const jobRoutes: Routes = async app => {
+  app.get(
+    '/jobs',
+    {
+      schema: {
+        summary: 'List open jobs, and those closed in the last 14 days',
+        response: { 200: jobListSchema },
+      },
+    },
+    async (request, reply: FastifyReply) =>
+      reply
+        .type('application/json; charset=utf-8')
+        .send(await request.asEngineer(jobListJson)),
+  );
+
+  app.post(
+    '/jobs/:id/events',
+    {
+      schema: {
+        summary: "Move a job's status",
+        params: idParams,
+        body: moveSchema,
+        response: noContent,
+      },
+    },
+    async (request, reply) => {
+      const move = request.body;
+      await request.asEngineer(async sql => {
+        const job = await holdJob(sql, request.params.id);
+        if (await hasMove(sql, job, move)) {
+          return;
+        }
+        await moveJob(sql, job, move);
+      });
+      return reply.code(204).send();
+    },
+  );
+};
