@@ -1,17 +1,19 @@
 import { DeviceFault } from './fault';
 
+const BRACKETED_NOTE = /\([^()]*[a-z][^()]*\)/gi;
+
 /** Stops at a word or a slash, which begins a note, an extension or a second number. */
 const FIRST_NUMBER = /(\+\s*)?\d[\d\s().\u2010-\u2015-]{6,}/;
 
-/** The 0 of a British area code is not dialled after the country code. */
-const UK_PREFIX = /^(\+|00)?440?/;
-
 function dialledNumber(phone: string): string {
-  const typed = FIRST_NUMBER.exec(phone)?.[0] ?? '';
-  const number = typed
+  const typed = FIRST_NUMBER.exec(phone.replace(BRACKETED_NOTE, '/'))?.[0];
+  const number = (typed ?? '')
     .replace('(0)', '')
     .replace(/[^+\d]/g, '')
-    .replace(UK_PREFIX, '+44');
+    // A spreadsheet drops the leading 0.
+    .replace(/^[127]\d{9}$/, '0$&')
+    // That 0 is not dialled after the country code.
+    .replace(/^(\+|00)?440?(?=\d{9})/, '+44');
   if (!/^\+?\d{7,15}$/.test(number)) {
     throw new DeviceFault(
       `"${phone.trim()}" isn't a phone number. Ask the office to correct it.`,
