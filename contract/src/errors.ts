@@ -27,6 +27,9 @@ export const errorCatalogue = {
 
 export type ErrorCode = keyof typeof errorCatalogue;
 
+export const usualMessage = (code: ErrorCode): string =>
+  errorCatalogue[code][1];
+
 /** `code` is open-ended, so that an installed app reads a newer server's errors. */
 export const errorReplySchema = z.object({
   code: z.string(),
@@ -63,7 +66,10 @@ export class Refusal extends Error {
   }
 }
 
-export function parseOrRefuse<T>(schema: z.ZodType<T>, input: unknown): T {
+export function parseOrRefuse<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
   const { data, error } = schema.safeParse(input);
   if (error) {
     throw new Refusal('invalid_request', {

@@ -1,0 +1,102 @@
+import { startRuntime } from '../../src/services/runtime';
+import { moveChange } from '../../src/services/sync/changes';
+import { wait } from '../../src/services/timing';
+import { createMemoryApi } from '../memory-api';
+import { createFakeDevice } from '../support/fakeDevice';
+import { createVirtualClock } from './virtualClock';
+
+const never = () => new Promise(() => {});
+
+/** The app's real services on a fake device, where they can be killed at any moment. */
+export function createPhone(network, clock, { storageMs = 0 } = {}) {
+  const device = createFakeDevice();
+  let life = { alive: false };
+
+  const phone = {
+    device,
+    runtime: undefined,
+    clockError: 0,
+
+    /** Kills any earlier run: from then on it touches nothing and hears nothing. */
+    async launch() {
+      life.alive = false;
+      phone.runtime?.stop();
+      phone.runtime = undefined;
+      const run = (life = { alive: true });
+
+      const mortal =
+        call =>
+        async (...args) => {
+          const outcome = run.alive ? Promise.resolve(call(...args)) : never();
+          return outcome.finally(() => run.alive || never());
+        };
+      const pause = () => storageMs && wait(clock, storageMs);
+      const slow = name =>
+        Object.fromEntries(
+          Object.keys(device[name]).map(method => [
+            method,
+            async (...args) => {
+              await pause();
+              return mortal(() =>
+                device[name][method](...args).finally(pause),
+              )();
+            },
+          ]),
+        );
+
+      phone.runtime = await startRuntime(
+        {
+          ...device,
+          keychain: slow('keychain'),
+          keyValues: slow('keyValues'),
+          files: slow('files'),
+        },
+        { ...network, adapter: mortal(network.adapter) },
+        {
+          now: () => clock.now() + phone.clockError,
+          after: (ms, task) => clock.after(ms, () => run.alive && task()),
+        },
+      );
+    },
+
+    get session() {
+      return phone.runtime?.session.state.get();
+    },
+    get work() {
+      return phone.session?.work;
+    },
+    get sync() {
+      return phone.work?.sync;
+    },
+
+    signIn: ({ email, password }) =>
+      phone.runtime.session.signIn({ email, password }),
+    signOut: () => phone.runtime.session.signOut(),
+    move: (job, toStatus) =>
+      phone.sync.save(
+        moveChange({ ...phone.work.stamp(), jobId: job.id, toStatus }),
+      ),
+    statusOf: job => phone.sync.jobs.get().get(job.id)?.status,
+    changes: () => [...phone.sync.changes.get().values()],
+    standings: () =>
+      phone
+        .changes()
+        .map(({ change, standing }) => `${change.title}: ${standing}`),
+    storedKeys: (pattern: RegExp) =>
+      [...device.stored.keyValues.keys()].filter(key => pattern.test(key)),
+  };
+  return phone;
+}
+
+/** An engineer who has signed in and fetched two jobs. */
+export async function workingDay(engineerColumns = {}) {
+  const clock = createVirtualClock();
+  const api = createMemoryApi(clock);
+  const engineer = api.addEngineer(engineerColumns);
+  const [job, nextJob] = [api.addJob(engineer), api.addJob(engineer)];
+  const phone = createPhone(api.network, clock);
+  await phone.launch();
+  await phone.signIn(engineer);
+  await clock.pass();
+  return { clock, api, engineer, job, nextJob, phone, device: phone.device };
+}
