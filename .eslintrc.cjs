@@ -1,13 +1,6 @@
-const features = [
-  'auth',
-  'certificates',
-  'gas-record',
-  'jobs',
-  'no-access',
-  'profile',
-  'travel',
-  'visit',
-];
+const { readdirSync } = require('node:fs');
+
+const features = readdirSync(`${__dirname}/src/features`);
 
 const deviceLibraries = [
   '@bam.tech/react-native-image-resizer',

@@ -5,3 +5,5 @@ export * from './fields';
 export * from './jobs';
 export * from './moves';
 export * from './protocol';
+export * from './registration';
+export * from './wording';

@@ -1,5 +1,6 @@
 import { v4 as newId } from 'uuid';
-import { derive } from './observable';
+import { cell, derive } from './observable';
+import { deletionChange } from './sync/changes';
 import { openSync } from './sync/sync.service';
 import type { WorkTools } from './workTools';
 
@@ -7,8 +8,12 @@ import type { WorkTools } from './workTools';
 export function openWork(tools: WorkTools) {
   const sync = openSync(tools);
 
+  const deletionRequested = cell(false);
+  sync.onDelivered(deletionChange, async () => deletionRequested.set(true));
+
   return {
     sync,
+    deletionRequested,
     unsent: derive([sync.queue.entries], () => sync.queue.entries.get().length),
 
     /** The id and time of a change that is being made now. */

@@ -17,6 +17,9 @@ export interface UnsentChange extends QueueEntry {
   standing: Standing;
 }
 
+export const needsAttention = ({ standing }: UnsentChange) =>
+  standing === 'failed' || standing === 'rejected';
+
 type DeliveryListener = (change: Change, reply: unknown) => Promise<void>;
 
 /** The one path that a change takes, online or not: rule, disk, screen, server. */

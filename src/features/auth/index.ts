@@ -1,0 +1,4 @@
+export { SessionEndingNotice } from './components/SessionEndingNotice';
+export { ForgotPasswordScreen } from './screens/ForgotPasswordScreen';
+export { SignInAgainScreen } from './screens/SignInAgainScreen';
+export { SignInScreen } from './screens/SignInScreen';

@@ -1,0 +1,2 @@
+export { JobDetailScreen } from './screens/JobDetailScreen';
+export { JobsScreen } from './screens/JobsScreen';

@@ -1,0 +1,2 @@
+export { RegistrationNotice } from './components/RegistrationNotice';
+export { ProfileScreen } from './screens/ProfileScreen';

@@ -1,0 +1,3 @@
+export { SyncBanner } from './components/SyncBanner';
+export { useRejectionToasts } from './hooks/useRejectionToasts';
+export { SyncQueueScreen } from './screens/SyncQueueScreen';

@@ -1,0 +1,4 @@
+export * from './contexts';
+export { useObserved } from './useObserved';
+export { useTask } from './useTask';
+export { useToday } from './useToday';

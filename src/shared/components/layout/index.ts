@@ -1,0 +1,3 @@
+export { Beside } from './Beside';
+export { useFieldAnchor, useFieldAnchors } from './fieldAnchors';
+export { Page, pageContent } from './Page';

@@ -1,0 +1,18 @@
+export { ActionButton, type Action } from './ActionButton';
+export { ActionRow } from './ActionRow';
+export { Copy } from './Copy';
+export { Fact } from './Fact';
+export { FieldProblem } from './FieldProblem';
+export { Emblem, Glyph, type GlyphName } from './Glyph';
+export { GlyphButton } from './GlyphButton';
+export { LoadingRows } from './LoadingRows';
+export { NothingHere } from './NothingHere';
+export { Notice, type NoticeProps } from './Notice';
+export { CoveredContext } from './Overlay';
+export { Panel, PanelLink } from './Panel';
+export { Prompt } from './Prompt';
+export { StatusTag } from './StatusTag';
+export { Tag } from './Tag';
+export { Tappable } from './Tappable';
+export { TextBox, type FieldProps } from './TextBox';
+export { showToast, Toasts } from './Toasts';
