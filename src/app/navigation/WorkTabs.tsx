@@ -37,7 +37,7 @@ export function WorkTabs() {
         headerShown: false,
         tabBarInactiveTintColor: palette.quiet,
         tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: lettering.label,
+        tabBarLabelStyle: { ...lettering.label, fontFamily: 'System' },
         tabBarAllowFontScaling: false,
         tabBarStyle: { height: TOUCH + gap[12] + insets.bottom },
       }}

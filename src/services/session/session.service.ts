@@ -6,7 +6,6 @@ import {
   type Credentials,
   type Grant,
 } from '@fluebook/contract';
-import type { Send } from '../api/client';
 import { postLogin, postLogout } from '../api/endpoints/auth.api';
 import { hasCode, NoAccess } from '../api/errors';
 import { cell } from '../observable';
