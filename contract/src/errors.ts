@@ -10,11 +10,17 @@ export const errorCatalogue = {
   session_ended: [401, 'Your session has ended. Sign in again.'],
   not_found: [404, 'There is nothing at this address.'],
   job_not_found: [404, 'This job is no longer assigned to you.'],
+  sharing_not_found: [404, 'That journey is not one that you are sharing.'],
   request_timeout: [408, 'The request took too long to arrive.'],
   id_taken: [409, 'That id already belongs to a different change.'],
   move_not_allowed: [409, "The job can't move to that status."],
   job_cancelled: [409, 'The office has cancelled this job.'],
   another_job_active: [409, 'Finish your current job before starting another.'],
+  not_travelling: [
+    409,
+    'Your location is shared only while you travel to a job.',
+  ],
+  sharing_ended: [409, 'Sharing has ended for this journey.'],
   too_large: [413, 'The request is larger than 1 MB.'],
   unsupported_type: [
     415,

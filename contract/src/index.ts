@@ -7,3 +7,4 @@ export * from './moves';
 export * from './protocol';
 export * from './registration';
 export * from './wording';
+export * from './travel';

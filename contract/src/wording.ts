@@ -1,4 +1,4 @@
-import { format, parseISO } from 'date-fns';
+import { format, formatDuration, parseISO } from 'date-fns';
 import type { Customer } from './jobs';
 
 /** Joins the parts that have something in them. */
@@ -37,3 +37,15 @@ export const surnameOf = (fullName: string) => wordsOf(fullName).at(-1) ?? '';
 
 /** `2027-03-09` as 9 March 2027, in any time zone. */
 export const dayText = (day: string) => format(parseISO(day), 'd MMMM yyyy');
+
+/** 1 hour 5 minutes. Nobody arrives in less than a minute. */
+export const durationText = (minutes: number) =>
+  formatDuration({
+    hours: Math.floor(minutes / 60),
+    minutes: Math.max(1, minutes) % 60,
+  });
+
+export function milesText(metres: number): string {
+  const miles = metres / 1609.344;
+  return miles < 0.1 ? 'Less than 0.1 miles' : `${miles.toFixed(1)} miles`;
+}

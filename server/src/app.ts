@@ -14,6 +14,8 @@ import { healthRoutes } from './features/health/routes';
 import { jobRoutes } from './features/jobs/routes';
 import { resetPageRoutes } from './features/reset/page';
 import { resetRoutes } from './features/reset/routes';
+import { trackingPageRoutes } from './features/travel/page';
+import { travelRoutes } from './features/travel/routes';
 import { assetRoutes } from './http/assets';
 import { answerError, answerNotFound, answerUnreadable } from './http/errors';
 import { readInput } from './http/input';
@@ -27,6 +29,8 @@ const routes = [
   resetRoutes,
   resetPageRoutes,
   jobRoutes,
+  travelRoutes,
+  trackingPageRoutes,
   deletionRoutes,
 ];
 

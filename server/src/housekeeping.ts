@@ -18,6 +18,9 @@ const chores = [
   `delete from auth.reset_request
    where requested_at < now() - interval '1 day'
      and not exists (select from auth.reset_link where request_id = reset_request.id)`,
+  // Ending a journey wipes its position.
+  `update tracking_session set ended_at = expires_at where ended_at is null and expires_at <= now()`,
+  `delete from tracking_session where expires_at < now() - interval '30 days'`,
   `delete from auth.reset_traffic where window_ends_at < now()`,
   `delete from auth.sign_in_attempt
    where engineer_id is null and at < now() - interval '15 minutes'`,

@@ -34,6 +34,8 @@ test('these routes, and no others, are public', () => {
   expect(open.map(({ method, url }) => `${method} ${url}`).sort()).toEqual([
     'GET /health',
     'GET /reset/:token',
+    'GET /track/:token',
+    'GET /track/:token/position',
     'POST /auth/login',
     'POST /auth/logout',
     'POST /auth/refresh',

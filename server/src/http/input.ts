@@ -4,6 +4,8 @@ import { z, type ZodType } from 'zod';
 
 export const idParams = z.object({ id: idSchema });
 
+export const tokenParams = z.object({ token: z.string() });
+
 export function readInput(app: FastifyInstance): void {
   app.setValidatorCompiler<ZodType>(({ schema }) => input => ({
     value: parseOrRefuse(schema, input ?? {}),

@@ -8,6 +8,7 @@ import {
   passwordChangedLetter,
   resetLinkLetter,
 } from '../features/reset/letters';
+import { trackingLinkLetter } from '../features/travel/letters';
 import type { Letter } from './letter';
 import { createSender } from './smtp';
 
@@ -15,6 +16,7 @@ import { createSender } from './smtp';
 const letters: Record<string, Letter> = {
   reset_link: resetLinkLetter,
   password_changed: passwordChangedLetter,
+  tracking_link: trackingLinkLetter,
 };
 
 const payloadSchema = z.object({ id: z.string() });

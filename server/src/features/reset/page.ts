@@ -3,13 +3,12 @@ import { passwordLength, passwordSchema } from '@fluebook/contract';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Routes } from '../../context';
+import { tokenParams } from '../../http/input';
 import { servePages } from '../../http/pages';
 import { hashPassword } from '../auth/passwords';
 import { ownerOfLink, spendLink, type LinkOwner } from './links';
 import { passwordProblem } from './strength';
 import { limitResetTraffic } from './traffic';
-
-const params = z.object({ token: z.string() });
 
 export const resetPageRoutes: Routes = async (
   app,
@@ -36,7 +35,10 @@ export const resetPageRoutes: Routes = async (
     '/reset/:token',
     {
       config: { public: true },
-      schema: { summary: 'The page for setting a password', params },
+      schema: {
+        summary: 'The page for setting a password',
+        params: tokenParams,
+      },
     },
     async (request, reply) => {
       const owner = await ownerOfLink(database.sql, request.params.token);
@@ -51,7 +53,7 @@ export const resetPageRoutes: Routes = async (
       schema: {
         summary: 'Set a password',
         consumes: ['application/x-www-form-urlencoded'],
-        params,
+        params: tokenParams,
         body: z.object({ password: z.string('Enter one password.') }),
       },
     },
