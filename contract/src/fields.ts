@@ -42,13 +42,33 @@ export const textSchema = z
   .overwrite(text => text.replace(UNSTORABLE, '$1'))
   .trim();
 
+/** Text that may be left out, which is the same as leaving it blank. */
+export const draftTextSchema = z.codec(
+  z.string('Enter some text.').nullish(),
+  textSchema,
+  {
+    decode: text => text ?? '',
+    encode: text => text,
+  },
+);
+
 /** Maps a path such as `appliances.0.flueOk` to what is wrong there. */
 export type FieldMessages = Record<string, string>;
 
-export function fieldMessages(error: z.ZodError): FieldMessages {
+export type Rule = readonly [broken: unknown, path: string, message: string];
+
+/** The first broken rule of each field. */
+export function problemsWhere(rules: readonly Rule[]): FieldMessages {
   const messages: FieldMessages = {};
-  for (const issue of error.issues) {
-    messages[issue.path.join('.')] ??= issue.message;
+  for (const [broken, path, message] of rules) {
+    if (broken) {
+      messages[path] ??= message;
+    }
   }
   return messages;
 }
+
+export const fieldMessages = (error: z.ZodError) =>
+  problemsWhere(
+    error.issues.map(({ path, message }) => [true, path.join('.'), message]),
+  );

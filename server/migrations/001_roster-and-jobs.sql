@@ -87,6 +87,8 @@ create table job_event (
   -- The order of the moves. `at` comes from a phone's clock, so it cannot say.
   seq bigint generated always as identity,
   job_id uuid not null references job on delete cascade,
+  -- Who made the move, or null for the office.
+  engineer_id uuid default current_engineer_id(),
   from_status job_status not null,
   to_status job_status not null,
   at timestamptz not null default now(),

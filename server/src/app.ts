@@ -12,10 +12,13 @@ import { authRoutes } from './features/auth/routes';
 import { deletionRoutes } from './features/deletion/routes';
 import { healthRoutes } from './features/health/routes';
 import { jobRoutes } from './features/jobs/routes';
+import { photoRoutes } from './features/photos/routes';
+import { recordRoutes } from './features/records/routes';
 import { resetPageRoutes } from './features/reset/page';
 import { resetRoutes } from './features/reset/routes';
 import { trackingPageRoutes } from './features/travel/page';
 import { travelRoutes } from './features/travel/routes';
+import { visitRoutes } from './features/visit/routes';
 import { assetRoutes } from './http/assets';
 import { answerError, answerNotFound, answerUnreadable } from './http/errors';
 import { readInput } from './http/input';
@@ -31,6 +34,9 @@ const routes = [
   jobRoutes,
   travelRoutes,
   trackingPageRoutes,
+  visitRoutes,
+  photoRoutes,
+  recordRoutes,
   deletionRoutes,
 ];
 

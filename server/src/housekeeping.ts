@@ -28,12 +28,14 @@ const chores = [
 
 export async function keepHouse({
   database,
+  media,
   log,
 }: ServerContext): Promise<void> {
   try {
     for (const chore of chores) {
       await database.sql(chore);
     }
+    await media.sweep();
   } catch (err) {
     log.warn({ err }, 'housekeeping failed');
   }

@@ -1,4 +1,3 @@
-import { access, constants, mkdir } from 'node:fs/promises';
 import type { DestinationStream } from 'pino';
 import { buildApp } from './app';
 import type { ServerContext } from './context';
@@ -7,6 +6,7 @@ import { requireMigrated } from './database/migrations';
 import { startHousekeeping } from './housekeeping';
 import { createLog } from './log';
 import { startMailWorker } from './mail/worker';
+import { openMedia } from './media/store';
 import type { Settings } from './settings';
 import { codeOf, SetupError } from './setupError';
 
@@ -17,29 +17,19 @@ export interface Surroundings {
   logTo?: DestinationStream;
 }
 
-async function prepareMediaFolder(path: string): Promise<void> {
-  try {
-    await mkdir(path, { recursive: true, mode: 0o750 });
-    await access(path, constants.W_OK);
-  } catch (error) {
-    throw new SetupError(
-      `MEDIA_DIR can't be written (${codeOf(error)}): ${path}`,
-    );
-  }
-}
-
 /** One instance: the API, a mail worker and the housekeeping. */
 export async function startServer(
   settings: Settings,
   { now = () => new Date(), logTo }: Surroundings = {},
 ) {
   await requireMigrated(settings.DATABASE_URL);
-  await prepareMediaFolder(settings.MEDIA_DIR);
+  const media = await openMedia(settings.MEDIA_DIR);
 
   const database = openDatabase(settings.DATABASE_URL);
   const context: ServerContext = {
     settings,
     database,
+    media,
     now,
     log: createLog(logTo),
   };

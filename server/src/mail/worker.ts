@@ -4,6 +4,7 @@ import { Logger, run, type Task } from 'graphile-worker';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { createPool } from '../database/database';
+import { certificateLetter } from '../features/records/letters';
 import {
   passwordChangedLetter,
   resetLinkLetter,
@@ -17,6 +18,7 @@ const letters: Record<string, Letter> = {
   reset_link: resetLinkLetter,
   password_changed: passwordChangedLetter,
   tracking_link: trackingLinkLetter,
+  certificate: certificateLetter,
 };
 
 const payloadSchema = z.object({ id: z.string() });

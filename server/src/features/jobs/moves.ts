@@ -1,4 +1,5 @@
 import {
+  enforce,
   Refusal,
   refuseMove,
   type AnyMove,
@@ -41,10 +42,7 @@ export async function moveJob(
   job: HeldJob,
   move: AnyMove,
 ): Promise<void> {
-  const refusal = refuseMove(job.status, move.toStatus);
-  if (refusal) {
-    throw refusal;
-  }
+  enforce(refuseMove(job.status, move.toStatus));
   await sql(`select set_config('app.move', $1, true)`, [JSON.stringify(move)]);
   try {
     await sql('update job set status = $2 where id = $1', [

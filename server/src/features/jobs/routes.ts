@@ -3,6 +3,7 @@ import type { FastifyReply } from 'fastify';
 import type { Routes } from '../../context';
 import { idParams } from '../../http/input';
 import { noContent } from '../../http/replies';
+import { completeReport } from '../visit/report';
 import { jobListJson } from './jobList';
 import { hasMove, holdJob, moveJob } from './moves';
 
@@ -39,6 +40,9 @@ export const jobRoutes: Routes = async app => {
           return;
         }
         await moveJob(sql, job, move);
+        if (move.toStatus === 'completed') {
+          await completeReport(sql, job.id);
+        }
       });
       return reply.code(204).send();
     },
