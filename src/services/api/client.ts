@@ -1,6 +1,7 @@
 import { errorReplySchema, SERVER_TIME_HEADER } from '@fluebook/contract';
 import axios, { type AxiosAdapter, type AxiosRequestConfig } from 'axios';
-import type { ZodType } from 'zod';
+import { Buffer } from 'buffer';
+import { z, type ZodType } from 'zod';
 import { cell } from '../observable';
 import { ApiError, Unreachable } from './errors';
 
@@ -24,6 +25,23 @@ export interface Network {
   /** Left out, axios uses the platform's own. */
   adapter?: AxiosAdapter;
 }
+
+/** Long enough for a photo on one bar of signal. */
+export const FILE_TIMEOUT_MS = 180_000;
+
+const base64Schema = z
+  .custom<ArrayBuffer>()
+  .transform(bytes => Buffer.from(bytes).toString('base64'));
+
+/** Gives the file as base64. */
+export const download = (send: Send, url: string) =>
+  send({
+    method: 'GET',
+    url,
+    responseType: 'arraybuffer',
+    timeout: FILE_TIMEOUT_MS,
+    reply: base64Schema,
+  });
 
 function read<T>(schema: ZodType<T>, body: unknown): T {
   const result = schema.safeParse(body);
@@ -67,7 +85,11 @@ export function createClient(
     if (status >= 300) {
       const retryAfterMs =
         1000 * (Number(response.headers['retry-after']) || 0);
-      throw new ApiError(status, read(errorReplySchema, data), retryAfterMs);
+      const body =
+        config.responseType === 'arraybuffer'
+          ? JSON.parse(Buffer.from(data).toString())
+          : data;
+      throw new ApiError(status, read(errorReplySchema, body), retryAfterMs);
     }
     // Coming online restarts whatever was backing off, so an error must not count.
     online.set(true);

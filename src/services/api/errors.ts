@@ -50,6 +50,13 @@ export class NoAccess extends Error {
 export const hasCode = (error: unknown, ...codes: ErrorCode[]) =>
   error instanceof ApiError && codes.some(code => code === error.code);
 
+/** A `catch` handler for a refusal that leaves things as they were wanted. */
+export const ignoring = (code: ErrorCode) => (error: unknown) => {
+  if (!hasCode(error, code)) {
+    throw error;
+  }
+};
+
 /** Whether sending the same thing again would get the same answer. */
 export const isRejection = (error: unknown) =>
   error instanceof ApiError &&

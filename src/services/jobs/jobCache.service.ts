@@ -7,7 +7,7 @@ import type { EngineerLine } from '../session/types';
 import type { EngineerStorage } from '../storage/storage.service';
 import type { Change } from '../sync/change';
 import { backoffMs, oneAtATime, type Clock } from '../timing';
-import { withChanges } from './overlay';
+import { jobsWith } from './overlay';
 
 const REFRESH_EVERY_MS = 5 * 60_000;
 
@@ -28,10 +28,7 @@ export function openJobCache(
   let cancelTimer = () => {};
 
   async function store(fetched: Job[], landed: Change[]) {
-    const jobs = withChanges(
-      new Map(fetched.map(job => [job.id, job])),
-      landed,
-    );
+    const jobs = jobsWith(new Map(fetched.map(job => [job.id, job])), landed);
     const changed = [...jobs].filter(
       ([id, job]) => JSON.stringify(job) !== JSON.stringify(shelf.get(id)),
     );

@@ -1,25 +1,39 @@
-import type { Job } from '@fluebook/contract';
+import { emptyVisit, type Job, type Visit } from '@fluebook/contract';
 import type { Change } from '../sync/change';
 
-// A job that nothing new has touched stays the same object, so its row isn't redrawn.
-const applied = new WeakMap<Change, { before: Job; after: Job }>();
+/** Gives a function that lays changes, in order, over things kept by job id. */
+function overlay<T>(
+  effectOf: (change: Change) => ((before: T) => T) | undefined,
+  ifAbsent?: T,
+) {
+  // What nothing new has touched stays the same object, so it isn't redrawn.
+  const applied = new WeakMap<Change, { before: T; after: T }>();
 
-/** The jobs with the changes laid over them, in order. */
-export function withChanges(
-  jobs: ReadonlyMap<string, Job>,
-  changes: readonly Change[],
-): ReadonlyMap<string, Job> {
-  const result = new Map(jobs);
-  for (const change of changes) {
-    const before = change.jobId ? result.get(change.jobId) : undefined;
-    if (before && change.apply) {
-      let step = applied.get(change);
-      if (step?.before !== before) {
-        step = { before, after: change.apply(before) };
-        applied.set(change, step);
+  return (
+    items: ReadonlyMap<string, T>,
+    changes: readonly Change[],
+  ): ReadonlyMap<string, T> => {
+    const result = new Map(items);
+    for (const change of changes) {
+      const effect = effectOf(change);
+      const before =
+        effect && change.jobId && (result.get(change.jobId) ?? ifAbsent);
+      if (before && change.jobId) {
+        let step = applied.get(change);
+        if (step?.before !== before) {
+          step = { before, after: effect(before) };
+          applied.set(change, step);
+        }
+        result.set(change.jobId, step.after);
       }
-      result.set(before.id, step.after);
     }
-  }
-  return result;
+    return result;
+  };
 }
+
+export const jobsWith = overlay<Job>(change => change.apply);
+
+export const visitsWith = overlay<Visit>(
+  change => change.applyToVisit,
+  emptyVisit,
+);

@@ -97,14 +97,12 @@ export function createSession<Work extends SessionWork>(
   async function vacate({ work }: Occupant<Work>, dismissal?: Dismissal) {
     const tokens = withdrawAccess();
     work.stop();
-    if (tokens) {
-      work
-        .takeLeave(request =>
-          send({ ...request, accessToken: tokens.accessToken }),
-        )
-        .catch(() => {})
-        .then(() => endOnServer(tokens));
-    }
+    work
+      .takeLeave(request =>
+        send({ ...request, accessToken: tokens?.accessToken }),
+      )
+      .catch(() => {})
+      .then(() => endOnServer(tokens));
     await vault.writeNote({ dismissal }).catch(report);
     await clearTraces();
     state.set({ status: 'signed_out', dismissal });

@@ -1,5 +1,7 @@
+import { limits } from '@fluebook/contract';
+import { Buffer } from 'buffer';
 import type { ZodType } from 'zod';
-import { couldNotSave, type KeyValueStore } from '../device';
+import { couldNotSave, DeviceFault, type KeyValueStore } from '../device';
 import { oneAtATime } from '../timing';
 
 /** The format version, which starts every key. See docs/offline.md. */
@@ -27,8 +29,16 @@ export function openDisk(store: KeyValueStore) {
       }),
 
     /** Writes all of the entries or none. */
-    write: (entries: (readonly [key: string, text: string])[]) =>
-      inTurn(() =>
+    async write(entries: (readonly [key: string, text: string])[]) {
+      // Android can't read back a much larger value, and the server would refuse one.
+      if (
+        entries.some(([, text]) => Buffer.byteLength(text) > limits.jsonBytes)
+      ) {
+        throw new DeviceFault(
+          'There is too much text here to save (over 1 MB). Shorten it.',
+        );
+      }
+      await inTurn(() =>
         store.setMany(
           Object.fromEntries(
             entries.map(([key, text]) => [FORMAT + key, text]),
@@ -36,7 +46,8 @@ export function openDisk(store: KeyValueStore) {
         ),
       ).catch(error => {
         throw couldNotSave(error);
-      }),
+      });
+    },
 
     remove: (keys: string[]) =>
       inTurn(() => store.removeMany(keys.map(key => FORMAT + key))),

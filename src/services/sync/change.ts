@@ -1,11 +1,29 @@
-import { parseOrRefuse, type Job, type Refusal } from '@fluebook/contract';
+import {
+  parseOrRefuse,
+  type Job,
+  type Refusal,
+  type Visit,
+} from '@fluebook/contract';
 import type { z } from 'zod';
 import type { Send } from '../api/client';
 import type { FileStore } from '../device';
+import type { Observable } from '../observable';
 
 export interface DeliveryTools {
   send: Send;
   files: FileStore;
+}
+
+/** A job and its visit as the server has them. */
+export interface Landed {
+  job: Job | undefined;
+  visit: Visit;
+}
+
+/** The work as the engineer sees it, with the queue laid over it. */
+export interface Seen {
+  jobs: Observable<ReadonlyMap<string, Job>>;
+  visitOf(jobId: string): Visit;
 }
 
 /**
@@ -19,21 +37,25 @@ interface Behaviour {
   title: string;
   /** What was typed or photographed, so that it stays readable if it is rejected. */
   text?: string;
-  photoFile?: string;
+  photoId?: string;
   /** Goes ahead of every other change. */
   urgent?: boolean;
 
-  /** What later changes lack until this one lands. `job` is as the server has it. */
-  gives?(job: Job | undefined): string[];
+  /** What later changes lack until this one lands. */
+  gives?(landed: Landed): string[];
   /** It cannot succeed without these, so it is discarded along with their giver. */
   needs?: string[];
   /** It waits for these, but is still worth sending if their giver is discarded. */
   awaits?: string[];
 
-  /** The rule to apply before it is saved, given the jobs as the engineer sees them. */
-  refuse?(jobs: ReadonlyMap<string, Job>): Refusal | null;
+  /** The rule to apply before it is saved. */
+  refuse?(seen: Seen): Refusal | null;
   /** Its effect on the job. Applying it twice must be the same as applying it once. */
   apply?(job: Job): Job;
+  /** The same for the job's visit. The reply is given once there is one. */
+  applyToVisit?(visit: Visit, reply?: unknown): Visit;
+  /** Stays in the visit when rejected, so that it can be put right there. */
+  showsIfRejected?: boolean;
   deliver(tools: DeliveryTools): Promise<unknown>;
 }
 

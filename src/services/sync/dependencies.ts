@@ -1,8 +1,7 @@
-import type { Job } from '@fluebook/contract';
-import type { Change } from './change';
+import type { Change, Landed } from './change';
 import type { QueueEntry } from './entry';
 
-export type ServerJobs = (jobId: string) => Job | undefined;
+export type LandedFor = (jobId: string) => Landed;
 
 const everyTie = ({ needs = [], awaits = [] }: Change) => [...needs, ...awaits];
 export const needsOnly = ({ needs = [] }: Change) => needs;
@@ -13,7 +12,7 @@ export const needsOnly = ({ needs = [] }: Change) => needs;
  */
 export function heldUpBy(
   isStuck: (entry: QueueEntry) => boolean,
-  serverJobs: ServerJobs,
+  landedFor: LandedFor,
   tiesOf = everyTie,
 ): (entry: QueueEntry) => boolean {
   const lacking = new Set<string>();
@@ -21,9 +20,8 @@ export function heldUpBy(
     const { change } = entry;
     const held =
       lacking.size > 0 && tiesOf(change).some(tag => lacking.has(tag));
-    if (held || isStuck(entry)) {
-      const job = change.jobId ? serverJobs(change.jobId) : undefined;
-      change.gives?.(job).forEach(tag => lacking.add(tag));
+    if (change.jobId && (held || isStuck(entry))) {
+      change.gives?.(landedFor(change.jobId)).forEach(tag => lacking.add(tag));
     }
     return held;
   };

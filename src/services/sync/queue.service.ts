@@ -2,7 +2,7 @@ import { cell } from '../observable';
 import type { Shelf } from '../storage/shelf';
 import { oneAtATime } from '../timing';
 import type { ChangeKind } from './change';
-import { heldUpBy, needsOnly, type ServerJobs } from './dependencies';
+import { heldUpBy, needsOnly, type LandedFor } from './dependencies';
 import {
   reviveEntries,
   toStored,
@@ -21,7 +21,7 @@ const isStuck = (entry: QueueEntry) => entry.state !== 'waiting';
 export function openQueue(
   shelf: Shelf<StoredEntry>,
   kinds: readonly ChangeKind[],
-  serverJobs: ServerJobs,
+  landedFor: LandedFor,
 ) {
   const entries = cell<readonly QueueEntry[]>(
     reviveEntries(shelf.items.get().values(), kinds),
@@ -46,7 +46,7 @@ export function openQueue(
       .filter(
         heldUpBy(
           entry => some.some(({ seq }) => seq === entry.seq),
-          serverJobs,
+          landedFor,
           ties,
         ),
       );
@@ -76,10 +76,10 @@ export function openQueue(
     entries,
     discardedWith,
     waitingFor: (entry: QueueEntry) => dependantsOf([entry]),
-    held: () => new Set(entries.get().filter(heldUpBy(isStuck, serverJobs))),
+    held: () => new Set(entries.get().filter(heldUpBy(isStuck, landedFor))),
 
     next(): QueueEntry | undefined {
-      const isHeld = heldUpBy(isStuck, serverJobs);
+      const isHeld = heldUpBy(isStuck, landedFor);
       return entries.get().find(entry => !isHeld(entry) && !isStuck(entry));
     },
 

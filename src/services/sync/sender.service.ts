@@ -115,6 +115,8 @@ export function createSender(tools: SenderTools) {
   queue.entries.subscribe(drain);
 
   return {
+    drain,
+
     /** Cuts short a wait for the connection, but not one change's own backoff. */
     wake() {
       outages = 0;

@@ -1,6 +1,8 @@
+import { emptyVisit, enforce, postcodeText } from '@fluebook/contract';
 import { isHealthy } from '../api/endpoints/health.api';
 import { openJobCache } from '../jobs/jobCache.service';
-import { withChanges } from '../jobs/overlay';
+import { jobsWith, visitsWith } from '../jobs/overlay';
+import { openVisitCache } from '../jobs/visitCache.service';
 import { cell, derive } from '../observable';
 import { oneAtATime } from '../timing';
 import type { WorkTools } from '../workTools';
@@ -33,24 +35,36 @@ export function openSync({
   report,
 }: WorkTools) {
   const cache = openJobCache(storage, line, clock);
+  const visitCache = openVisitCache(storage, line);
   const queue = openQueue(
     storage.shelf('work', 'queue', storedEntrySchema),
     Object.values(kinds),
-    cache.get,
+    jobId => ({ job: cache.get(jobId), visit: visitCache.get(jobId) }),
   );
   const lastRejection = cell<{ title: string; problem: string } | null>(null);
   const listeners: { kind: string; listener: DeliveryListener }[] = [];
   const inTurn = oneAtATime();
 
-  const jobs = derive([cache.jobs, queue.entries], () =>
-    withChanges(
-      cache.jobs.get(),
-      queue.entries
-        .get()
-        .filter(entry => entry.state !== 'rejected')
-        .map(entry => entry.change),
-    ),
+  const inEffect = derive([queue.entries], () =>
+    queue.entries
+      .get()
+      .filter(
+        ({ state, change }) => state !== 'rejected' || change.showsIfRejected,
+      )
+      .map(entry => entry.change),
   );
+  const jobs = derive([cache.jobs, inEffect], () =>
+    jobsWith(cache.jobs.get(), inEffect.get()),
+  );
+  const visits = derive([visitCache.visits, inEffect], () =>
+    visitsWith(visitCache.visits.get(), inEffect.get()),
+  );
+  const visitOf = (jobId: string) => visits.get().get(jobId) ?? emptyVisit;
+
+  function labelOf(jobId = '') {
+    const job = cache.get(jobId);
+    return job && `${job.reference} · ${postcodeText(job.customer.postcode)}`;
+  }
 
   const sender = createSender({
     queue,
@@ -60,7 +74,10 @@ export function openSync({
     isSignedIn: line.isSignedIn,
     isHealthy: () => isHealthy(client.send),
     async onDelivered(change, reply) {
-      await cache.absorb(change);
+      await Promise.all([
+        cache.absorb(change),
+        visitCache.absorb(change, reply),
+      ]);
       for (const { listener } of listeners.filter(
         ({ kind }) => kind === change.kind,
       )) {
@@ -82,9 +99,26 @@ export function openSync({
     }
   });
 
+  cache.jobs.subscribe(() => {
+    // What the office did may have freed a change that was held up.
+    sender.drain();
+    visitCache.keepOnly(cache.get);
+    // A visit begun on another phone, or before a sign-out, must be here when the signal isn't.
+    const onSite = [...cache.jobs.get().values()].find(
+      job => job.status === 'on_site',
+    );
+    if (onSite && !visits.get().has(onSite.id)) {
+      visitCache.refresh(onSite.id).catch(() => {});
+    }
+  });
+
   return {
     cache,
     queue,
+    labelOf,
+    visits,
+    visitOf,
+    refreshVisit: visitCache.refresh,
     /** The jobs as the engineer sees them: the cache with the queue laid over it. */
     jobs,
     lastRejection,
@@ -109,19 +143,14 @@ export function openSync({
     save: (...changes: Change[]) =>
       inTurn(async () => {
         const savedAt = serverTime().toISOString();
-        const entries = changes.map(change => {
-          const refusal = change.refuse?.(jobs.get());
-          if (refusal) {
-            throw refusal;
-          }
-          const job = change.jobId ? cache.get(change.jobId) : undefined;
-          return {
+        changes.forEach(change => enforce(change.refuse?.({ jobs, visitOf })));
+        await queue.add(
+          changes.map(change => ({
             change,
             savedAt,
-            jobLabel: job && `${job.reference} · ${job.customer.postcode}`,
-          };
-        });
-        await queue.add(entries);
+            jobLabel: labelOf(change.jobId),
+          })),
+        );
       }),
 
     /** The listener finishes before the change leaves the queue, and may hear of it twice. */

@@ -10,21 +10,20 @@ import {
   type Job,
 } from '@fluebook/contract';
 import { postMove } from '../../api/endpoints/jobs.api';
-import { defineChange } from '../change';
-
-const NO_ACTIVE_JOB = 'no-active-job';
-export const statusTag = (jobId: string) => `status/${jobId}`;
+import { defineChange, type Landed, type Seen } from '../change';
+import { ties } from './ties';
 
 /** What every change of a job's status has in common, whichever route it takes. */
 export const asMove = (jobId: string, move: AnyMove) => ({
   key: `move/${jobId}/${move.toStatus}`,
   jobId,
-  gives: (job: Job | undefined) =>
+  gives: ({ job }: Landed) =>
     job && isActive(job.status) && isClosed(move.toStatus)
-      ? [statusTag(jobId), NO_ACTIVE_JOB]
-      : [statusTag(jobId)],
+      ? [ties.status(jobId), ties.noActiveJob]
+      : [ties.status(jobId)],
   apply: (job: Job) => withMove(job, move),
-  refuse(jobs: ReadonlyMap<string, Job>) {
+  refuse(seen: Seen) {
+    const jobs = seen.jobs.get();
     const job = jobs.get(jobId);
     if (!job) {
       return new Refusal('job_not_found');
@@ -39,10 +38,24 @@ export const asMove = (jobId: string, move: AnyMove) => ({
   },
 });
 
-const titles = {
-  travelling: 'Start travel',
-  on_site: 'Arrived',
-  completed: 'Complete visit',
+const steps = {
+  travelling: (jobId: string) => ({
+    title: 'Start travel',
+    needs: [ties.status(jobId)],
+    awaits: [ties.noActiveJob],
+  }),
+  on_site: (jobId: string) => ({
+    title: 'Arrived',
+    needs: [ties.status(jobId)],
+  }),
+  completed: (jobId: string) => ({
+    title: 'Complete visit',
+    needs: [ties.status(jobId), ties.report(jobId)],
+    awaits: (['before', 'after'] as const).flatMap(kind => [
+      ties.anyPhoto(jobId, kind),
+      ties.removals(jobId, kind),
+    ]),
+  }),
 };
 
 export const moveChange = defineChange(
@@ -50,9 +63,7 @@ export const moveChange = defineChange(
   moveSchema.extend({ jobId: idSchema }),
   ({ jobId, ...move }) => ({
     ...asMove(jobId, move),
-    title: titles[move.toStatus],
-    needs: [statusTag(jobId)],
-    awaits: move.toStatus === 'travelling' ? [NO_ACTIVE_JOB] : [],
+    ...steps[move.toStatus](jobId),
     deliver: ({ send }) => postMove(send, jobId, move),
   }),
 );
