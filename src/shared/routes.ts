@@ -1,13 +1,21 @@
-import type { Job } from '@fluebook/contract';
+import type { Certificate, Job } from '@fluebook/contract';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export type JobRoute =
+  | 'JobDetail'
+  | 'Travelling'
+  | 'VisitReport'
+  | 'NoAccess'
+  | 'GasRecord'
+  | 'Preview';
+
 /** Every screen outside the tabs, and what it is opened with. */
-export type Routes = {
+export type Routes = Record<JobRoute, { jobId: string }> & {
   SignIn: undefined;
   SignInAgain: undefined;
   ForgotPassword: { email: string };
   Tabs: undefined;
-  JobDetail: { jobId: string };
+  Certificate: { certificate: Certificate };
   SyncQueue: undefined;
 };
 

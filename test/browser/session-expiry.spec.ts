@@ -14,7 +14,7 @@ async function workOffline(app, stack) {
   await app.openJob();
   await app.startTravel();
   await app.tap('Arrived');
-  await app.seesNo('Arrived');
+  await app.isOn('Visit report');
   await app.backToTabs();
   return { engineer, job };
 }

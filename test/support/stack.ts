@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -14,6 +13,7 @@ import { startServer } from '../../server/src/start';
 import { createTestDatabase } from './database';
 import { caller } from './http';
 import { rosterTools } from './roster';
+import { visitTools } from './visits';
 
 export async function until(check, what = 'a condition', seconds = 30) {
   const deadline = Date.now() + seconds * 1000;
@@ -85,14 +85,7 @@ export async function signInAt(url: string, { email, password }) {
     throw new Error(`Could not sign in: ${grant.code}`);
   }
   const api = caller(url, { token: grant.accessToken });
-  const move = (job, toStatus: string, rest = {}) =>
-    api.post(`/jobs/${job.id}/events`, {
-      id: randomUUID(),
-      toStatus,
-      at: new Date().toISOString(),
-      ...rest,
-    });
-  return { ...api, grant, move };
+  return { ...api, ...visitTools(api), grant };
 }
 
 /** The real server in this process, on ground of its own. */

@@ -3,6 +3,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CertificatesScreen } from '../../features/certificates';
 import { JobsScreen } from '../../features/jobs';
 import { ProfileScreen } from '../../features/profile';
 import { Glyph, type GlyphName } from '../../shared/components/ui';
@@ -46,6 +47,11 @@ export function WorkTabs() {
         name="Jobs"
         component={JobsScreen}
         options={tab('Jobs', 'clipboard-text', 'clipboard-text-outline')}
+      />
+      <Tabs.Screen
+        name="Certificates"
+        component={CertificatesScreen}
+        options={tab('Certificates', 'certificate', 'certificate-outline')}
       />
       <Tabs.Screen
         name="Profile"

@@ -16,6 +16,11 @@ export function drive(page) {
     jobRow: (text = '') =>
       role('button', /\d\d:\d\d/).filter({ hasText: text }),
 
+    pill: (question, answer) =>
+      role('radiogroup', question).getByRole('radio', {
+        name: answer,
+        exact: true,
+      }),
     tap: name => app.button(name).click(),
     sees: words => expect(app.text(words).first()).toBeVisible(),
     seesNo: words => expect(app.text(words)).toHaveCount(0),
@@ -54,8 +59,22 @@ export function drive(page) {
       }
     },
 
-    async startTravel() {
+    async startTravel(choice = 'Start without sharing') {
       await app.tap('Start travel');
+      await app.tap(choice);
+      await app.isOn('Travelling');
+    },
+
+    async addPhoto(kind) {
+      await app.tap(`Add ${kind} photo`);
+      await app.tap('Take a photo');
+      await app.seesNo('Take a photo');
+    },
+
+    async signOut() {
+      await app.backToTabs();
+      await app.openTab('Profile');
+      await app.tap('Sign out');
     },
 
     async requestDeletion() {

@@ -8,6 +8,7 @@ import { Beside } from '../../../shared/components/layout';
 import { ActionRow, Copy, Panel, Tag } from '../../../shared/components/ui';
 import { dayAndTime } from '../../../shared/utils/time.utils';
 import type { Tone } from '../../../theme';
+import { Picture } from '../../photos';
 
 const tags: Record<Standing, { tone: Tone; label: string }> = {
   waiting: { tone: 'neutral', label: 'Waiting' },
@@ -37,6 +38,9 @@ export function ChangeRow({ entry, onRetry, onDiscard }: Props) {
       )}
       {standing !== 'waiting' && change.text ? (
         <Copy selectable>{change.text}</Copy>
+      ) : null}
+      {standing !== 'waiting' && change.photoId ? (
+        <Picture id={change.photoId} label={change.title} height={160} />
       ) : null}
       {needsAttention(entry) && (
         <>

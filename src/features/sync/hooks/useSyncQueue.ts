@@ -1,14 +1,25 @@
 import { joined } from '@fluebook/contract';
 import { useState } from 'react';
-import { useTask, useUnsentChanges, useWork } from '../../../services/state';
+import {
+  useObserved,
+  useTask,
+  useUnsentChanges,
+  useWork,
+} from '../../../services/state';
 import type { QueueEntry } from '../../../services/sync/entry';
 
 const nameOf = ({ change, jobLabel }: QueueEntry) =>
   joined([change.title, jobLabel], ' · ');
 
 export function useSyncQueue() {
-  const { queue } = useWork().sync;
-  const entries = [...useUnsentChanges().values()];
+  const {
+    sync: { queue },
+    drafts,
+  } = useWork();
+  const entries = [
+    ...useUnsentChanges().values(),
+    ...useObserved(drafts.stranded),
+  ];
   const [doomed, setDoomed] = useState<QueueEntry>();
 
   const discard = useTask(async (entry: QueueEntry) => {

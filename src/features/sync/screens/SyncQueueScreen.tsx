@@ -2,6 +2,7 @@ import { FlatList } from 'react-native';
 import { Page, pageContent } from '../../../shared/components/layout';
 import { Fact, NothingHere, Prompt } from '../../../shared/components/ui';
 import { ChangeRow } from '../components/ChangeRow';
+import { StrandedRow } from '../components/StrandedRow';
 import { OfflineBanner } from '../components/SyncBanner';
 import { useSyncQueue } from '../hooks/useSyncQueue';
 
@@ -12,11 +13,17 @@ export function SyncQueueScreen() {
       <FlatList
         data={entries}
         tabIndex={0}
-        keyExtractor={entry => entry.change.key}
+        keyExtractor={entry =>
+          'change' in entry ? entry.change.key : entry.key
+        }
         contentContainerStyle={pageContent}
-        renderItem={({ item }) => (
-          <ChangeRow entry={item} onRetry={retry} onDiscard={askToDiscard} />
-        )}
+        renderItem={({ item }) =>
+          'change' in item ? (
+            <ChangeRow entry={item} onRetry={retry} onDiscard={askToDiscard} />
+          ) : (
+            <StrandedRow draft={item} />
+          )
+        }
         ListEmptyComponent={
           <NothingHere
             icon="cloud-check-outline"

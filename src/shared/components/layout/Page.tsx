@@ -8,8 +8,8 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gap, themed } from '../../../theme';
-import { ActionRow, Copy, GlyphButton, type Action } from '../ui';
-import { FieldAnchorsContext, type FieldAnchors } from './fieldAnchors';
+import { FormFieldsContext, type FormFields } from '../../forms/formFields';
+import { ActionRow, Copy, GlyphButton, Notice, type Action } from '../ui';
 
 interface Props {
   title: string;
@@ -17,11 +17,12 @@ interface Props {
   tab?: boolean;
   /** For content that scrolls by itself, or must not. */
   fixed?: boolean;
-  headerAside?: ReactNode;
   banner?: ReactNode;
   /** For the bar at the bottom. */
   actions?: Action[];
-  anchors?: FieldAnchors;
+  /** From `useDraftForm`. */
+  draft?: { fields: FormFields; saveProblem?: string };
+  onBack?(): void;
   children: ReactNode;
 }
 
@@ -29,10 +30,10 @@ export function Page({
   title,
   tab,
   fixed,
-  headerAside,
   banner,
   actions = [],
-  anchors,
+  draft,
+  onBack,
   children,
 }: Props) {
   const styles = useStyles();
@@ -47,7 +48,7 @@ export function Page({
           <GlyphButton
             label="Back"
             icon="arrow-left"
-            onPress={navigation.goBack}
+            onPress={onBack ?? navigation.goBack}
           />
         )}
         <Copy
@@ -57,22 +58,30 @@ export function Page({
         >
           {title}
         </Copy>
-        {headerAside}
       </View>
       {banner}
+      {draft?.saveProblem ? (
+        <View style={styles.problem}>
+          <Notice tone="danger" title={draft.saveProblem} />
+        </View>
+      ) : null}
       {fixed ? (
         <View style={styles.page}>{children}</View>
       ) : (
         <ScrollView
-          ref={anchors?.scroller}
+          ref={draft?.fields.scroller}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
           contentContainerStyle={styles.scrolled}
         >
-          <View ref={anchors?.content} collapsable={false} style={pageContent}>
-            <FieldAnchorsContext value={anchors}>
+          <View
+            ref={draft?.fields.content}
+            collapsable={false}
+            style={pageContent}
+          >
+            <FormFieldsContext value={draft?.fields}>
               {children}
-            </FieldAnchorsContext>
+            </FormFieldsContext>
           </View>
         </ScrollView>
       )}
@@ -94,6 +103,7 @@ const useStyles = themed(palette =>
   StyleSheet.create({
     page: { flex: 1, backgroundColor: palette.page },
     scrolled: { flexGrow: 1 },
+    problem: { padding: gap[8] },
     header: {
       flexDirection: 'row',
       alignItems: 'center',

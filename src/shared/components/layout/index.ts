@@ -1,3 +1,2 @@
 export { Beside } from './Beside';
-export { useFieldAnchor, useFieldAnchors } from './fieldAnchors';
 export { Page, pageContent } from './Page';

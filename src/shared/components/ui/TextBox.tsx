@@ -1,10 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import {
-  useController,
-  type Control,
-  type FieldPath,
-  type FieldValues,
-} from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import {
   corner,
@@ -14,15 +9,9 @@ import {
   TOUCH,
   usePalette,
 } from '../../../theme';
-import { useFieldAnchor } from '../layout/fieldAnchors';
+import { useField, type FieldProps } from '../../forms/formFields';
 import { Copy } from './Copy';
 import { FieldProblem } from './FieldProblem';
-
-export interface FieldProps<Values extends FieldValues> {
-  control: Control<Values, unknown, FieldValues>;
-  name: FieldPath<Values>;
-  label: string;
-}
 
 interface Props<Values extends FieldValues>
   extends FieldProps<Values>,
@@ -40,12 +29,11 @@ export function TextBox<Values extends FieldValues>({
 }: Props<Values>) {
   const styles = useStyles();
   const palette = usePalette();
-  const { field, fieldState } = useController({ control, name });
+  const { problem, ...field } = useField({ control, name });
   const [focused, setFocused] = useState(false);
-  const problem = fieldState.error?.message;
 
   return (
-    <View ref={useFieldAnchor(name)} collapsable={false} style={styles.field}>
+    <View ref={field.anchor} collapsable={false} style={styles.field}>
       <Copy kind="label" ink="quiet" aria-hidden>
         {label}
       </Copy>

@@ -1,5 +1,6 @@
 export { ActionButton, type Action } from './ActionButton';
 export { ActionRow } from './ActionRow';
+export { ChoiceSheet } from './ChoiceSheet';
 export { Copy } from './Copy';
 export { Fact } from './Fact';
 export { FieldProblem } from './FieldProblem';
@@ -14,5 +15,5 @@ export { Prompt } from './Prompt';
 export { StatusTag } from './StatusTag';
 export { Tag } from './Tag';
 export { Tappable } from './Tappable';
-export { TextBox, type FieldProps } from './TextBox';
+export { TextBox } from './TextBox';
 export { showToast, Toasts } from './Toasts';

@@ -1,0 +1,2 @@
+export { GasRecordScreen } from './screens/GasRecordScreen';
+export { PreviewScreen } from './screens/PreviewScreen';

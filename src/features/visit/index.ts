@@ -1,0 +1,1 @@
+export { VisitReportScreen } from './screens/VisitReportScreen';
