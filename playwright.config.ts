@@ -3,6 +3,7 @@ import { chromiumOptions } from './test/browser/support/chromium';
 
 export default defineConfig({
   testDir: 'test/browser',
+  outputDir: 'test-results/browser',
   globalSetup: './test/browser/support/buildApp.ts',
   fullyParallel: true,
   workers: 2,

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
+import { sampleDefect } from '../../test/support/samples';
 import { stackForFile } from '../../test/support/stackForFile';
 
 const stack = await stackForFile();
@@ -7,7 +8,12 @@ const stack = await stackForFile();
 /** An engineer with a row in every table. */
 async function busyEngineer() {
   const { engineer, job, api } = await stack.engineerWithJob();
-  await api.move(job, 'travelling');
+  await api.share(job);
+  await api.move(job, 'on_site');
+  await api.completeVisit(job);
+  await api.signedDraft(job, { defects: [sampleDefect()] });
+  await api.delete(`/photos/${randomUUID()}`);
+  await api.logNoAccess(await stack.addJob(engineer));
   await api.post('/deletion-requests', { id: randomUUID() });
   return { ...engineer, job: await stack.addJob(engineer) };
 }
@@ -46,7 +52,11 @@ test.each([
   `delete from job_event`,
   `update customer set phone = ''`,
   `update deletion_request set state = 'done'`,
+  `update visit_report set findings = ''`,
+  `update tracking_session set expires_at = 'infinity'`,
+  `delete from no_access_log`,
   `select end_sessions(gen_random_uuid())`,
+  `select erase_engineer(gen_random_uuid())`,
 ])('an engineer may not: %s', async statement => {
   await expect(as(owner, statement)).rejects.toMatchObject({ code: '42501' });
 });

@@ -6,6 +6,19 @@ export const picture = (width = 320, height = 240, background = '#7c8798') =>
 
 export const jpeg = await picture().jpeg().toBuffer();
 
+/** As large as a real photo from the app. */
+export const noisyJpeg = (width = 2048, height = 1536, quality = 70) =>
+  sharp({
+    create: {
+      width,
+      height,
+      channels: 3,
+      noise: { type: 'gaussian', mean: 128, sigma: 24 },
+    },
+  })
+    .jpeg({ quality })
+    .toBuffer();
+
 export const signatureJpeg = await sharp(
   Buffer.from(`<svg width="600" height="300"><rect width="600" height="300" fill="white"/>
     <path d="M90 200c40-130 60-90 50-10s50-110 70-50-10 80 40 20 30 30 80 0 60 20 150-30"

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   jpeg,
+  sampleLog,
   samplePhoto,
   sampleRecord,
   sampleReport,
@@ -43,8 +44,14 @@ export function visitTools(api) {
     return record;
   }
 
+  async function logNoAccess(job, overrides = {}) {
+    const photo = samplePhoto(job, 'no_access');
+    await upload(photo);
+    return api.post('/no-access', sampleLog(photo, overrides));
+  }
+
   async function share(job) {
-    await move(job, 'travelling', { lat: 53.8, lng: -1.55 });
+    await move(job, 'travelling');
     const { body: link } = await api.post('/tracking', {
       id: randomUUID(),
       jobId: job.id,
@@ -62,6 +69,7 @@ export function visitTools(api) {
     upload,
     completeVisit,
     signedDraft,
+    logNoAccess,
     share,
     issue: job => api.post(`/records/${job.id}/issue`),
   };

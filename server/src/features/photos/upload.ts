@@ -9,8 +9,8 @@ import type { Media, StagedFile } from '../../media/store';
 
 function unreadable(): never {
   throw new Refusal('invalid_request', {
-    message:
-      'Send a whole multipart form with id, jobId, kind, takenAt and one file.',
+    message: "The upload didn't arrive whole.",
+    fields: { file: 'Send a multipart form with exactly one file.' },
   });
 }
 

@@ -1,7 +1,7 @@
 import { categoryLabels } from '@fluebook/contract';
 import { useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { TextBox } from '../../../shared/components/ui';
+import { Copy, TextBox } from '../../../shared/components/ui';
 import { AddAnother, Chapter, Pills } from '../../../shared/forms';
 import type { ChangeRecord } from '../hooks/useSignatures';
 import { newAppliance, newDefect, type RecordForm } from '../record.utils';
@@ -69,6 +69,11 @@ export function Findings({
         }
       />
 
+      {defects.fields.length === 0 && (
+        <Chapter icon="alert-outline" title="Defects">
+          <Copy ink="quiet">None recorded.</Copy>
+        </Chapter>
+      )}
       {defects.fields.map(({ key }, index) => (
         <Chapter
           key={key}

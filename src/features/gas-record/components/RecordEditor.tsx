@@ -73,7 +73,7 @@ export function RecordEditor({
         />
       ) : null}
       {completed ? (
-        <RegistrationNotice />
+        !rejection && <RegistrationNotice />
       ) : (
         <Notice
           tone="warning"
