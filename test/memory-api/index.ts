@@ -3,6 +3,10 @@ import { systemClock, wait } from '../../src/services/timing';
 import { accounts } from './accounts';
 import { deletion } from './deletion';
 import { jobs } from './jobs';
+import { photos } from './photos';
+import { records } from './records';
+import { travel } from './travel';
+import { visits } from './visits';
 
 const UUID = /[0-9a-f-]{36}/;
 
@@ -13,7 +17,16 @@ const UUID = /[0-9a-f-]{36}/;
 export function createMemoryApi(clock = systemClock) {
   const auth = accounts(clock.now);
   const book = jobs(clock.now);
-  const parts = [book, deletion(clock.now)];
+  const visiting = visits(clock.now, book);
+  const { visitOf } = visiting.office;
+  const parts = [
+    book,
+    visiting,
+    photos(book, visitOf),
+    records(clock.now, book, visitOf),
+    travel(clock.now, book),
+    deletion(clock.now),
+  ];
   const publicRoutes = { ...auth.routes, 'GET /health': () => {} };
   const routes = Object.assign({}, ...parts.map(part => part.routes));
 
@@ -24,7 +37,7 @@ export function createMemoryApi(clock = systemClock) {
 
   const reply = (status, body, headers = {}) => ({
     status,
-    data: body instanceof ArrayBuffer ? body : JSON.stringify(body),
+    data: Buffer.isBuffer(body) ? body : JSON.stringify(body),
     headers: {
       [SERVER_TIME_HEADER]: new Date(clock.now()).toISOString(),
       ...headers,
@@ -60,7 +73,10 @@ export function createMemoryApi(clock = systemClock) {
       route: `${method.toUpperCase()} ${url.replace(UUID, ':id')}`,
       id: url.match(UUID)?.[0],
       query: params ?? {},
-      body: typeof data === 'string' ? JSON.parse(data) : data,
+      body:
+        data instanceof FormData
+          ? Object.fromEntries(data)
+          : data && JSON.parse(data),
       accessToken: headers.Authorization?.replace('Bearer ', ''),
       at: clock.now(),
     };

@@ -1,8 +1,8 @@
 import { startRuntime } from '../../src/services/runtime';
-import { moveChange } from '../../src/services/sync/changes';
 import { wait } from '../../src/services/timing';
 import { createMemoryApi } from '../memory-api';
 import { createFakeDevice } from '../support/fakeDevice';
+import { tapsOn } from './taps';
 import { createVirtualClock } from './virtualClock';
 
 const never = () => new Promise(() => {});
@@ -72,10 +72,6 @@ export function createPhone(network, clock, { storageMs = 0 } = {}) {
     signIn: ({ email, password }) =>
       phone.runtime.session.signIn({ email, password }),
     signOut: () => phone.runtime.session.signOut(),
-    move: (job, toStatus) =>
-      phone.sync.save(
-        moveChange({ ...phone.work.stamp(), jobId: job.id, toStatus }),
-      ),
     statusOf: job => phone.sync.jobs.get().get(job.id)?.status,
     changes: () => [...phone.sync.changes.get().values()],
     standings: () =>
@@ -84,8 +80,9 @@ export function createPhone(network, clock, { storageMs = 0 } = {}) {
         .map(({ change, standing }) => `${change.title}: ${standing}`),
     storedKeys: (pattern: RegExp) =>
       [...device.stored.keyValues.keys()].filter(key => pattern.test(key)),
+    storedFiles: () => [...device.stored.files.keys()],
   };
-  return phone;
+  return Object.assign(phone, tapsOn(phone));
 }
 
 /** An engineer who has signed in and fetched two jobs. */
@@ -99,4 +96,13 @@ export async function workingDay(engineerColumns = {}) {
   await phone.signIn(engineer);
   await clock.pass();
   return { clock, api, engineer, job, nextJob, phone, device: phone.device };
+}
+
+/** The same engineer, once they have arrived at the first job. */
+export async function onSite(engineerColumns = {}) {
+  const day = await workingDay(engineerColumns);
+  await day.phone.move(day.job, 'travelling');
+  await day.phone.move(day.job, 'on_site');
+  await day.clock.pass();
+  return day;
 }

@@ -1,3 +1,5 @@
+import { DeviceFault } from '../../src/services/device';
+
 /** A phone's hardware in memory. What it stores outlives any one run of the app. */
 export function createFakeDevice() {
   const stored = { secret: null, keyValues: new Map(), files: new Map() };
@@ -17,6 +19,7 @@ export function createFakeDevice() {
   const device = {
     stored,
     reported: [],
+    shared: [],
     awake: false,
     setConnected: tell(listeners.connectivity),
     moveTo: tell(listeners.fixes),
@@ -49,10 +52,14 @@ export function createFakeDevice() {
       exists: async name => stored.files.has(name),
       list: async folder => filesUnder(folder),
       uri: async name => `file:///${name}`,
-      formFile: async name =>
-        new Blob([Buffer.from(stored.files.get(name), 'base64')], {
+      async formFile(name) {
+        if (!stored.files.has(name)) {
+          throw new DeviceFault('This picture is no longer on the phone.');
+        }
+        return new Blob([Buffer.from(stored.files.get(name), 'base64')], {
           type: 'image/jpeg',
-        }),
+        });
+      },
       remove: async name =>
         [name, ...filesUnder(name)].forEach(file => stored.files.delete(file)),
     },
@@ -63,6 +70,7 @@ export function createFakeDevice() {
       watch: listen(listeners.fixes),
     },
     handset: { keepAwake: awake => Object.assign(device, { awake }) },
+    shareSheet: { sharePdf: async pdf => device.shared.push(pdf) },
     push: { register: async () => {}, onMessage: listen(listeners.push) },
     crashReports: { capture: error => device.reported.push(error) },
   };
