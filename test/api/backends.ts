@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { createClient } from '../../src/services/api/client';
 import { postLogin } from '../../src/services/api/endpoints/auth.api';
 import { postMove } from '../../src/services/api/endpoints/jobs.api';
+import { postPhoto } from '../../src/services/api/endpoints/visit.api';
 import { createMemoryApi } from '../memory-api';
+import { jpeg, samplePhoto } from '../support/samples';
 import { stackForFile } from '../support/stackForFile';
 
 /** `ok`, or the code of the refusal. */
@@ -28,7 +30,14 @@ function drive(name, office, network) {
       verdict(
         postMove(send, jobId, { id, toStatus, at: new Date().toISOString() }),
       );
-    return { engineer, job, grant, send, move };
+    const upload = (photo, bytes = jpeg) =>
+      postPhoto(send, photo, new Blob([bytes], { type: 'image/jpeg' }));
+    async function addPhoto(kind, to = job) {
+      const photo = samplePhoto(to, kind);
+      await upload(photo);
+      return photo;
+    }
+    return { engineer, job, grant, send, move, upload, addPhoto };
   }
 
   return { name, office, stranger, under, signedIn };
