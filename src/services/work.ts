@@ -37,6 +37,7 @@ export function openWork(tools: WorkTools) {
     /** Resolves once the jobs have been fetched, or that has failed. */
     resume() {
       sharing.resume().catch(tools.report);
+      drafts.resume();
       pictures.resume();
       return sync.resume();
     },
@@ -46,7 +47,9 @@ export function openWork(tools: WorkTools) {
     },
 
     stop() {
-      [sharing, journey, pictures, sync].forEach(service => service.stop());
+      [sharing, journey, pictures, certificates, sync].forEach(service =>
+        service.stop(),
+      );
       tools.storage.close();
     },
   };

@@ -73,6 +73,7 @@ export function createPhone(network, clock, { storageMs = 0 } = {}) {
       phone.runtime.session.signIn({ email, password }),
     signOut: () => phone.runtime.session.signOut(),
     statusOf: job => phone.sync.jobs.get().get(job.id)?.status,
+    sharingState: () => phone.work.sharing.state.get(),
     changes: () => [...phone.sync.changes.get().values()],
     standings: () =>
       phone
@@ -86,23 +87,49 @@ export function createPhone(network, clock, { storageMs = 0 } = {}) {
 }
 
 /** An engineer who has signed in and fetched two jobs. */
-export async function workingDay(engineerColumns = {}) {
+export async function workingDay({ storageMs = 0 } = {}) {
   const clock = createVirtualClock();
   const api = createMemoryApi(clock);
-  const engineer = api.addEngineer(engineerColumns);
+  const engineer = api.addEngineer();
   const [job, nextJob] = [api.addJob(engineer), api.addJob(engineer)];
-  const phone = createPhone(api.network, clock);
-  await phone.launch();
-  await phone.signIn(engineer);
-  await clock.pass();
-  return { clock, api, engineer, job, nextJob, phone, device: phone.device };
+  const phone = createPhone(api.network, clock, { storageMs });
+  /** Waits for an action, and for the writes and requests that it sets off. */
+  async function settle(action) {
+    await clock.finish(action);
+    await clock.pass(30 * storageMs);
+  }
+  await settle(phone.launch());
+  await settle(phone.signIn(engineer));
+  return {
+    clock,
+    api,
+    engineer,
+    job,
+    nextJob,
+    phone,
+    device: phone.device,
+    settle,
+  };
 }
 
-/** The same engineer, once they have arrived at the first job. */
-export async function onSite(engineerColumns = {}) {
-  const day = await workingDay(engineerColumns);
-  await day.phone.move(day.job, 'travelling');
-  await day.phone.move(day.job, 'on_site');
-  await day.clock.pass();
+/** A fix so far north of the depot. */
+export const metresOn = metres => ({
+  lat: 53.7965 + metres / 111_320,
+  lng: -1.5478,
+});
+
+/** The same engineer, sharing the way to the first job and with one position posted. */
+export async function onTheRoad(options?) {
+  const day = await workingDay(options);
+  await day.settle(day.phone.setOff(day.job));
+  await day.settle(day.device.moveTo(metresOn(0)));
+  return day;
+}
+
+/** The same engineer, once they have arrived. */
+export async function onSite(options?) {
+  const day = await workingDay(options);
+  await day.settle(day.phone.move(day.job, 'travelling'));
+  await day.settle(day.phone.move(day.job, 'on_site'));
   return day;
 }

@@ -1,4 +1,4 @@
-import { DeviceFault } from '../../src/services/device';
+import { couldNotSave, DeviceFault } from '../../src/services/device';
 
 /** A phone's hardware in memory. What it stores outlives any one run of the app. */
 export function createFakeDevice() {
@@ -16,11 +16,19 @@ export function createFakeDevice() {
   const filesUnder = folder =>
     [...stored.files.keys()].filter(name => name.startsWith(`${folder}/`));
 
+  async function writeFile(name, content) {
+    if (device.full) {
+      throw couldNotSave(new Error('ENOSPC'));
+    }
+    stored.files.set(name, content);
+  }
+
   const device = {
     stored,
     reported: [],
     shared: [],
     awake: false,
+    full: false,
     setConnected: tell(listeners.connectivity),
     moveTo: tell(listeners.fixes),
     sendPush: tell(listeners.push),
@@ -37,17 +45,21 @@ export function createFakeDevice() {
         Object.fromEntries(
           keys.map(key => [key, stored.keyValues.get(key) ?? null]),
         ),
-      setMany: async entries =>
+      async setMany(entries) {
+        if (device.full) {
+          throw new Error('SQLITE_FULL');
+        }
         Object.entries(entries).forEach(([key, text]) =>
           stored.keyValues.set(key, text),
-        ),
+        );
+      },
       removeMany: async keys =>
         keys.forEach(key => stored.keyValues.delete(key)),
     },
     files: {
       // A temporary file here is a data: address.
-      keep: async (uri, name) => stored.files.set(name, uri.split(',')[1]),
-      writeBase64: async (name, content) => stored.files.set(name, content),
+      keep: (uri, name) => writeFile(name, uri.split(',')[1]),
+      writeBase64: writeFile,
       readBase64: async name => stored.files.get(name),
       exists: async name => stored.files.has(name),
       list: async folder => filesUnder(folder),

@@ -26,11 +26,20 @@ export function openCertificates(
   const older = cell<Certificate[]>([]);
   const inTurn = oneAtATime();
   let next: string | null = null;
+  let stopped = false;
 
   const hold = (certificate: Certificate) =>
     held.put({ [certificate.id]: certificate });
   const fileOf = ({ id }: Certificate) =>
     `${storage.folder('cache')}/${id}.pdf`;
+
+  /** A write may outlast the wipe at sign-out. */
+  async function store(name: string, pdf: string) {
+    await files.writeBase64(name, pdf);
+    if (stopped) {
+      await files.remove(name);
+    }
+  }
 
   /** As base64. A full phone can still show it. */
   async function pdfOf(certificate: Certificate) {
@@ -39,7 +48,7 @@ export function openCertificates(
       return files.readBase64(name);
     }
     const pdf = await getRecordPdf(line.send, certificate.id);
-    await Promise.allSettled([files.writeBase64(name, pdf), hold(certificate)]);
+    await Promise.allSettled([store(name, pdf), hold(certificate)]);
     return pdf;
   }
 
@@ -91,7 +100,7 @@ export function openCertificates(
     async share(certificate: Certificate) {
       const name = fileOf(certificate);
       if (!(await files.exists(name))) {
-        await files.writeBase64(name, await pdfOf(certificate));
+        await store(name, await pdfOf(certificate));
       }
       await shareSheet.sharePdf({
         name,
@@ -101,5 +110,9 @@ export function openCertificates(
     },
 
     previewOf: (jobId: string) => getRecordPdf(line.send, jobId),
+
+    stop() {
+      stopped = true;
+    },
   };
 }

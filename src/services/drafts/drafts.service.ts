@@ -59,24 +59,29 @@ function openKind<Values>(
       }
     });
 
+  /** Typing faster than the disk skips the writes in between. */
+  function save(jobId: string, values: Values) {
+    unwritten.set(jobId, values);
+    return inTurn(async () => {
+      if (unwritten.get(jobId) === values) {
+        const jobLabel = sync.labelOf(jobId) ?? shelf.get(jobId)?.jobLabel;
+        await shelf.put({ [jobId]: { jobLabel, values } });
+      }
+      if (unwritten.get(jobId) === values) {
+        unwritten.delete(jobId);
+      }
+    });
+  }
+
   return {
     get,
+    save,
     discard,
 
-    /** Typing faster than the disk skips the writes in between. */
-    save(jobId: string, values: Values) {
-      unwritten.set(jobId, values);
-      return inTurn(async () => {
-        if (unwritten.get(jobId) === values) {
-          await shelf.put({
-            [jobId]: { jobLabel: sync.labelOf(jobId), values },
-          });
-        }
-        if (unwritten.get(jobId) === values) {
-          unwritten.delete(jobId);
-        }
-      });
-    },
+    saveUnwritten: () =>
+      Promise.allSettled(
+        [...unwritten].map(([jobId, values]) => save(jobId, values)),
+      ),
 
     photos: () =>
       [
@@ -147,5 +152,8 @@ export function openDrafts(storage: EngineerStorage, sync: Sync) {
   return {
     ...kinds,
     stranded: derive(lists, () => lists.flatMap(list => list.get())),
+
+    /** The engineer may be back from freeing the storage that a draft lacked. */
+    resume: () => Object.values(kinds).forEach(kind => kind.saveUnwritten()),
   };
 }

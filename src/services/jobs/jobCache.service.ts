@@ -16,6 +16,7 @@ export function openJobCache(
   storage: EngineerStorage,
   line: EngineerLine,
   clock: Clock,
+  onRefreshed: () => void,
 ) {
   const shelf = storage.shelf('cache', 'jobs', jobSchema);
   const counts = storage.shelf('cache', 'counts', z.number());
@@ -66,6 +67,7 @@ export function openJobCache(
         await store(jobs, landed);
         failures = 0;
         problem.set(null);
+        onRefreshed();
       });
     } catch (error) {
       await settle(landed, async () => {

@@ -9,6 +9,7 @@ import { oneAtATime } from '../timing';
 export function openVisitCache(storage: EngineerStorage, line: EngineerLine) {
   const shelf = storage.shelf('cache', 'visits', visitSchema);
   const inTurn = oneAtATime();
+  const prefetched = new Set<string>();
   const get = (jobId: string) => shelf.get(jobId) ?? emptyVisit;
 
   async function refresh(jobId: string): Promise<void> {
@@ -31,6 +32,14 @@ export function openVisitCache(storage: EngineerStorage, line: EngineerLine) {
     visits: shelf.items,
     get,
     refresh,
+
+    /** Fetches a visit once. Holding one proves nothing, as it may be only what this phone has sent. */
+    prefetch(jobId: string) {
+      if (!prefetched.has(jobId)) {
+        prefetched.add(jobId);
+        refresh(jobId).catch(() => prefetched.delete(jobId));
+      }
+    },
 
     /** Takes in a change that the server has acknowledged. */
     absorb: ({ jobId, applyToVisit }: Change, reply: unknown) =>

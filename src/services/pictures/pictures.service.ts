@@ -2,6 +2,7 @@ import type { Photo, PhotoKind } from '@fluebook/contract';
 import { v4 as newId } from 'uuid';
 import { getPhoto } from '../api/endpoints/visit.api';
 import { photoChange, removePhotoChange } from '../sync/changes';
+import { photoIdIn } from '../sync/changes/photo.change';
 import type { Sync } from '../sync/sync.service';
 import { oneAtATime } from '../timing';
 import type { WorkTools } from '../workTools';
@@ -26,6 +27,7 @@ export function openPictures(
   // A sweep must not come between a file's arrival and the first reference to it.
   const inTurn = oneAtATime();
   let cancelSweep = () => {};
+  let stopped = false;
 
   /** `refer` must queue the photo or put it in a draft. */
   const keep = (
@@ -46,14 +48,14 @@ export function openPictures(
         : files.writeBase64(fileOf(photo), source.base64));
       await refer(photo);
       return photo;
-    });
+    }).finally(sweepSoon);
 
-  const unsentFiles = () => [
-    ...sync.queue.entries
-      .get()
-      .map(({ change: { photoId: id } }) => id && fileOf({ id })),
-    ...inDrafts().map(fileOf),
-  ];
+  const unsentFiles = () =>
+    [
+      ...sync.queue.entries.get().map(({ change }) => change.photoId),
+      ...sync.unreadableKeys.map(photoIdIn),
+      ...inDrafts().map(({ id }) => id),
+    ].map(id => id && fileOf({ id }));
 
   const recentFiles = () =>
     [...sync.jobs.get().values()]
@@ -76,9 +78,11 @@ export function openPictures(
 
   function sweepSoon() {
     cancelSweep();
-    cancelSweep = clock.after(SWEEP_AFTER_MS, () =>
-      removeAllBut(() => [...unsentFiles(), ...recentFiles()]),
-    );
+    if (!stopped) {
+      cancelSweep = clock.after(SWEEP_AFTER_MS, () =>
+        removeAllBut(() => [...unsentFiles(), ...recentFiles()]),
+      );
+    }
   }
   const unsubscribe = sync.queue.entries.subscribe(sweepSoon);
 
@@ -96,18 +100,24 @@ export function openPictures(
 
     remove: (photo: Photo) => sync.save(removePhotoChange(photo)),
 
-    /** Fetches the picture if this phone doesn't have it. */
+    /** Fetches the picture if this phone doesn't have it. A full phone can still show it. */
     async uriOf(id: string) {
       const name = fileOf({ id });
-      if (!(await files.exists(name))) {
-        await files.writeBase64(name, await getPhoto(line.send, id));
+      if (await files.exists(name)) {
+        return files.uri(name);
       }
-      return files.uri(name);
+      const base64 = await getPhoto(line.send, id);
+      // In turn, so that the sweep at sign-out comes after it.
+      return inTurn(() => files.writeBase64(name, base64)).then(
+        () => files.uri(name),
+        () => `data:image/jpeg;base64,${base64}`,
+      );
     },
 
     resume: sweepSoon,
 
     stop() {
+      stopped = true;
       unsubscribe();
       cancelSweep();
     },

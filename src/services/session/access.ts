@@ -18,11 +18,11 @@ export interface Access {
   withdraw(): Tokens;
 }
 
-/** The use of one session's tokens. */
+/** The use of one session's tokens. Without `events`, what a refresh brings is kept nowhere else. */
 export function createAccess(
   initial: Tokens,
   send: Send,
-  events: AccessEvents,
+  events?: AccessEvents,
 ): Access {
   let tokens = initial;
   let withdrawn = false;
@@ -42,11 +42,11 @@ export function createAccess(
   async function refresh() {
     try {
       const grant = await postRefresh(sendWhileCurrent, tokens.refreshToken);
-      await events.onRefreshed(grant);
+      await events?.onRefreshed(grant);
       tokens = grant;
     } catch (error) {
       if (hasCode(error, 'session_ended', 'not_on_roster')) {
-        await events.onRefused(hasCode(error, 'not_on_roster'));
+        await events?.onRefused(hasCode(error, 'not_on_roster'));
       }
       throw new NoAccess(messageFor(error));
     } finally {
@@ -79,3 +79,9 @@ export function createAccess(
     },
   };
 }
+
+/** Sends under whatever access there is at the time, and never without one. */
+export const sendUnder =
+  (current: () => Access | undefined): Send =>
+  request =>
+    current()?.send(request) ?? Promise.reject(new NoAccess());

@@ -7,10 +7,10 @@ import {
   type Grant,
 } from '@fluebook/contract';
 import { postLogin, postLogout } from '../api/endpoints/auth.api';
-import { hasCode, NoAccess } from '../api/errors';
+import { hasCode } from '../api/errors';
 import { cell } from '../observable';
 import { oneAtATime } from '../timing';
-import { createAccess, type Access } from './access';
+import { createAccess, sendUnder, type Access } from './access';
 import type {
   Occupant,
   SessionState,
@@ -40,8 +40,7 @@ export function createSession<Work extends SessionWork>(
     work = await tools.openWork({
       engineerId,
       isSignedIn: () => ownAccess() !== undefined,
-      send: request =>
-        ownAccess()?.send(request) ?? Promise.reject(new NoAccess()),
+      send: sendUnder(ownAccess),
     });
     return work;
   }
@@ -96,13 +95,12 @@ export function createSession<Work extends SessionWork>(
   /** Frees the phone. Unsent work stays on disk under the engineer's id. */
   async function vacate({ work }: Occupant<Work>, dismissal?: Dismissal) {
     const tokens = withdrawAccess();
+    const parting = tokens && createAccess(tokens, send);
     work.stop();
     work
-      .takeLeave(request =>
-        send({ ...request, accessToken: tokens?.accessToken }),
-      )
+      .takeLeave(sendUnder(() => parting))
       .catch(() => {})
-      .then(() => endOnServer(tokens));
+      .then(() => endOnServer(parting?.withdraw()));
     await vault.writeNote({ dismissal }).catch(report);
     await clearTraces();
     state.set({ status: 'signed_out', dismissal });

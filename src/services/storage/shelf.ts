@@ -5,6 +5,8 @@ import { parseStored } from './disk';
 /** Items of one kind, each under a key of its own, read from memory. */
 export interface Shelf<T> {
   items: Observable<ReadonlyMap<string, T>>;
+  /** All that was on disk when the shelf was opened, damaged items included. */
+  foundIds: readonly string[];
   get(id: string): T | undefined;
   /** Saves all of the items or none, and only then shows them. */
   put(items: Record<string, T>): Promise<void>;
@@ -34,6 +36,7 @@ export function createShelf<T>(
 
   return {
     items: derive([revision], () => new Map(held)),
+    foundIds: backing.stored.map(([id]) => id),
     get: id => held.get(id),
 
     async put(items) {

@@ -7,7 +7,6 @@ import {
 import type { z } from 'zod';
 import type { Send } from '../api/client';
 import type { FileStore } from '../device';
-import type { Observable } from '../observable';
 
 export interface DeliveryTools {
   send: Send;
@@ -22,7 +21,7 @@ export interface Landed {
 
 /** The work as the engineer sees it, with the queue laid over it. */
 export interface Seen {
-  jobs: Observable<ReadonlyMap<string, Job>>;
+  jobs(): ReadonlyMap<string, Job>;
   visitOf(jobId: string): Visit;
 }
 

@@ -6,7 +6,7 @@ import { openVisitCache } from '../jobs/visitCache.service';
 import { cell, derive } from '../observable';
 import { oneAtATime } from '../timing';
 import type { WorkTools } from '../workTools';
-import type { Change, ChangeKind } from './change';
+import type { Change, ChangeKind, Seen } from './change';
 import * as kinds from './changes';
 import { storedEntrySchema, type QueueEntry } from './entry';
 import { openQueue } from './queue.service';
@@ -34,13 +34,14 @@ export function openSync({
   serverTime,
   report,
 }: WorkTools) {
-  const cache = openJobCache(storage, line, clock);
+  const cache = openJobCache(storage, line, clock, prefetchVisit);
   const visitCache = openVisitCache(storage, line);
-  const queue = openQueue(
-    storage.shelf('work', 'queue', storedEntrySchema),
-    Object.values(kinds),
-    jobId => ({ job: cache.get(jobId), visit: visitCache.get(jobId) }),
-  );
+  const shelf = storage.shelf('work', 'queue', storedEntrySchema);
+  const queue = openQueue(shelf, Object.values(kinds), jobId => ({
+    job: cache.get(jobId),
+    visit: visitCache.get(jobId),
+  }));
+  const revived = new Set(queue.entries.get().map(({ change }) => change.key));
   const lastRejection = cell<{ title: string; problem: string } | null>(null);
   const listeners: { kind: string; listener: DeliveryListener }[] = [];
   const inTurn = oneAtATime();
@@ -60,6 +61,22 @@ export function openSync({
     visitsWith(visitCache.visits.get(), inEffect.get()),
   );
   const visitOf = (jobId: string) => visits.get().get(jobId) ?? emptyVisit;
+
+  const seenAfter = (unsaved: Change[]): Seen => ({
+    jobs: () => jobsWith(jobs.get(), unsaved),
+    visitOf: jobId =>
+      visitsWith(visits.get(), unsaved).get(jobId) ?? emptyVisit,
+  });
+
+  /** A visit begun on another phone, or before a sign-out, must be here when the signal isn't. */
+  function prefetchVisit() {
+    const onSite = [...cache.jobs.get().values()].find(
+      job => job.status === 'on_site',
+    );
+    if (onSite) {
+      visitCache.prefetch(onSite.id);
+    }
+  }
 
   function labelOf(jobId = '') {
     const job = cache.get(jobId);
@@ -99,22 +116,19 @@ export function openSync({
     }
   });
 
+  // News of a job or its visit may free a change that was held up.
+  visitCache.visits.subscribe(sender.drain);
   cache.jobs.subscribe(() => {
-    // What the office did may have freed a change that was held up.
     sender.drain();
     visitCache.keepOnly(cache.get);
-    // A visit begun on another phone, or before a sign-out, must be here when the signal isn't.
-    const onSite = [...cache.jobs.get().values()].find(
-      job => job.status === 'on_site',
-    );
-    if (onSite && !visits.get().has(onSite.id)) {
-      visitCache.refresh(onSite.id).catch(() => {});
-    }
+    prefetchVisit();
   });
 
   return {
     cache,
     queue,
+    /** The keys of changes left on disk for a release that can read them. */
+    unreadableKeys: shelf.foundIds.filter(key => !revived.has(key)),
     labelOf,
     visits,
     visitOf,
@@ -125,7 +139,7 @@ export function openSync({
 
     /** By key, in sending order. */
     changes: derive(
-      [queue.entries, cache.jobs],
+      [queue.entries, cache.jobs, visitCache.visits],
       (): ReadonlyMap<string, UnsentChange> => {
         const held = queue.held();
         return new Map(
@@ -143,7 +157,9 @@ export function openSync({
     save: (...changes: Change[]) =>
       inTurn(async () => {
         const savedAt = serverTime().toISOString();
-        changes.forEach(change => enforce(change.refuse?.({ jobs, visitOf })));
+        changes.forEach((change, index) =>
+          enforce(change.refuse?.(seenAfter(changes.slice(0, index)))),
+        );
         await queue.add(
           changes.map(change => ({
             change,

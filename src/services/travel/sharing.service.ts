@@ -6,11 +6,7 @@ import {
 import { v4 as newId } from 'uuid';
 import { z } from 'zod';
 import type { Send } from '../api/client';
-import {
-  patchTracking,
-  postTracking,
-  postTrackingEnd,
-} from '../api/endpoints/travel.api';
+import { patchTracking, postTracking } from '../api/endpoints/travel.api';
 import { isRejection } from '../api/errors';
 import type { Unsubscribe } from '../device';
 import { cell, derive } from '../observable';
@@ -38,38 +34,73 @@ export function openSharing(
   sync: Sync,
   journey: Journey,
 ) {
+  const { files } = device;
   const shelf = storage.shelf('cache', 'sharing', shareSchema);
   const share = cell<Share | undefined>(undefined);
   const heard = cell(false);
   let running: Unsubscribe[] = [];
-  let askingFor: Share | undefined;
+  const askedFor = new WeakSet<Share>();
+  /** What was being shared before a restart, until it is taken up or ended. */
+  let interrupted = shelf.get(KEY);
+
+  const hasLanded = ({ jobId }: Share) =>
+    sync.cache.get(jobId)?.status === 'travelling';
+
+  const queuedStops = () =>
+    sync.queue.entries
+      .get()
+      .map(entry => entry.change)
+      .filter(({ kind }) => kind === stopSharingChange.kind);
 
   function halt() {
     running.forEach(stop => stop());
     running = [];
+    interrupted = undefined;
     heard.set(false);
     share.set(undefined);
   }
 
+  /** For a link that the server ends by itself. */
   function end() {
     halt();
-    return shelf.remove([KEY]);
+    shelf.remove([KEY]);
   }
+
+  /** A phone too full to queue the request can still send it. */
+  async function endLink(current: Share) {
+    const stop = stopSharingChange(current);
+    await sync.save(stop).catch(() => stop.deliver({ send: line.send, files }));
+  }
+
+  /** The share is forgotten last, so that a kill leaves no link open that the phone doesn't know of. */
+  async function withdraw(current: Share) {
+    halt();
+    try {
+      if (current.url || hasLanded(current)) {
+        await endLink(current);
+      }
+    } finally {
+      if (!share.get()) {
+        await shelf.remove([KEY]);
+      }
+    }
+  }
+
+  /** The server's three hours run from the link, which may have been made much later. */
+  const timeUp = (current: Share) => withdraw(current).catch(() => {});
 
   /** Timers sleep while the app does, so the time is checked as well. */
   function goesOn(current: Share): boolean {
-    if (
-      share.get() === current &&
-      (journey.job.get()?.id !== current.jobId ||
-        serverTime().getTime() >= current.endsAt)
-    ) {
+    if (share.get() !== current) {
+      return false;
+    }
+    if (journey.job.get()?.id !== current.jobId) {
       end();
+    } else if (serverTime().getTime() >= current.endsAt) {
+      timeUp(current);
     }
     return share.get() === current;
   }
-
-  const hasLanded = ({ jobId }: Share) =>
-    sync.cache.get(jobId)?.status === 'travelling';
 
   function handleFailure(current: Share, error: unknown) {
     if (goesOn(current)) {
@@ -85,12 +116,12 @@ export function openSharing(
     if (
       !goesOn(current) ||
       current.url ||
-      askingFor === current ||
+      askedFor.has(current) ||
       !hasLanded(current)
     ) {
       return;
     }
-    askingFor = current;
+    askedFor.add(current);
     try {
       const { url } = await postTracking(
         line.send,
@@ -100,12 +131,12 @@ export function openSharing(
         await run({ ...current, url });
       } else if (sync.jobs.get().get(current.jobId)?.status === 'travelling') {
         // Stop sharing may have reached the server before this request did.
-        await sync.save(stopSharingChange(current));
+        await endLink(current);
       }
     } catch (error) {
       handleFailure(current, error);
       clock.after(LINK_RETRY_MS, () => {
-        askingFor = undefined;
+        askedFor.delete(current);
         askForLink(current);
       });
     }
@@ -119,18 +150,24 @@ export function openSharing(
         etaMinutes,
         approximate,
       }).then(
-        () => heard.set(goesOn(current)),
+        () => goesOn(current) && heard.set(true),
         error => handleFailure(current, error),
       );
     }
   }
 
-  function run(current: Share) {
-    const previous = running;
+  async function run(current: Share) {
+    interrupted = undefined;
     share.set(current);
+    if (!goesOn(current)) {
+      return;
+    }
+    const previous = running;
     running = [
       journey.follow(),
-      clock.after(current.endsAt - serverTime().getTime(), end),
+      clock.after(current.endsAt - serverTime().getTime(), () =>
+        timeUp(current),
+      ),
       sync.jobs.subscribe(() => askForLink(current)),
       ...(current.url
         ? [startBeacon(journey.position, clock, fix => post(current, fix))]
@@ -139,15 +176,7 @@ export function openSharing(
     previous.forEach(stop => stop());
     const saved = shelf.put({ [KEY]: current });
     askForLink(current);
-    return saved;
-  }
-
-  async function stopSharing() {
-    const current = share.get();
-    await end();
-    if (current && hasLanded(current)) {
-      await sync.save(stopSharingChange(current));
-    }
+    await saved;
   }
 
   share.subscribe(() => device.handset.keepAwake(share.get() !== undefined));
@@ -168,26 +197,35 @@ export function openSharing(
     ),
 
     /** The job must be travelling already, and the location permission given. */
-    startSharing: (jobId: string) =>
-      run({
-        id: newId(),
-        jobId,
-        endsAt: serverTime().getTime() + sharingRules.longestMs,
-      }),
-    stopSharing,
+    async startSharing(jobId: string) {
+      if (share.get()?.jobId !== jobId) {
+        await run({
+          id: newId(),
+          jobId,
+          endsAt: serverTime().getTime() + sharingRules.longestMs,
+        });
+      }
+    },
 
-    /** Takes up what was shared before a restart, unless the permission has gone since. */
+    async stopSharing() {
+      const current = share.get();
+      if (current) {
+        await withdraw(current);
+      }
+    },
+
+    /** Takes up what was shared before a restart, unless it was being stopped or the permission has gone. */
     async resume() {
-      const stored = shelf.get(KEY);
-      const allowed = stored && (await device.locator.isAllowed());
-      if (!stored || stored !== shelf.get(KEY) || !line.isSignedIn()) {
+      const stored = interrupted;
+      if (!stored) {
         return;
       }
-      if (!allowed) {
-        await end();
-        await sync.save(stopSharingChange(stored));
-      } else if (!share.get()) {
-        await run(stored);
+      const { key } = stopSharingChange(stored);
+      const wanted =
+        queuedStops().every(stop => stop.key !== key) &&
+        (await device.locator.isAllowed());
+      if (stored === interrupted && line.isSignedIn()) {
+        await (wanted ? run(stored) : withdraw(stored));
       }
     },
 
@@ -195,9 +233,13 @@ export function openSharing(
 
     async takeLeave(send: Send) {
       const stored = shelf.get(KEY);
-      if (stored) {
-        await postTrackingEnd(send, stored.id);
-      }
+      const stops = [
+        ...queuedStops(),
+        ...(stored ? [stopSharingChange(stored)] : []),
+      ];
+      await Promise.allSettled(
+        stops.map(stop => stop.deliver({ send, files })),
+      );
     },
   };
 }

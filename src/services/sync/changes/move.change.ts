@@ -23,7 +23,7 @@ export const asMove = (jobId: string, move: AnyMove) => ({
       : [ties.status(jobId)],
   apply: (job: Job) => withMove(job, move),
   refuse(seen: Seen) {
-    const jobs = seen.jobs.get();
+    const jobs = seen.jobs();
     const job = jobs.get(jobId);
     if (!job) {
       return new Refusal('job_not_found');

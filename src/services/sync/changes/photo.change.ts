@@ -22,6 +22,7 @@ export const photoTitles: Record<PhotoKind, string> = {
 
 /** Shared by an upload and its removal, so that the removal takes its place. */
 export const photoKey = ({ id }: Photo) => `photo/${id}`;
+export const photoIdIn = (key: string) => /^photo\/(.+)/.exec(key)?.[1];
 
 const others = (visit: Visit, photo: Photo) =>
   visit.photos.filter(({ id }) => id !== photo.id);
