@@ -100,8 +100,11 @@ export function accounts(now: () => number) {
     },
 
     office: {
-      addEngineer({ registration_expiry = '2099-06-30' } = {}) {
-        const [id, email, password] = [randomUUID(), newEmail(), newPassword()];
+      addEngineer({
+        id = randomUUID(),
+        registration_expiry = '2099-06-30',
+      } = {}) {
+        const [email, password] = [newEmail(), newPassword()];
         const engineer = {
           id,
           email,
