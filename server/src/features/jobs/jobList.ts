@@ -31,7 +31,7 @@ export async function jobListJson(sql: Sql): Promise<string> {
                 from job_event where job_id = job.id order by seq
               ) move) as events
            from job
-           where coalesce(closed_at, 'infinity') > now() - interval '${CLOSED_JOB_DAYS} days'
+           where closed_at is null or closed_at > now() - interval '${CLOSED_JOB_DAYS} days'
            order by window_start, id
          ) listed
        ))::text as jobs`,

@@ -35,6 +35,9 @@ export function receivePhoto<T>(
       }
     } catch {
       unreadable();
+    } finally {
+      // A phone hears no refusal until it has sent the rest.
+      request.raw.unpipe().resume();
     }
   }
 

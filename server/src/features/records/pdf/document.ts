@@ -7,7 +7,7 @@ import {
 } from '@fluebook/contract';
 import type { Content, TDocumentDefinitions } from 'pdfmake/interfaces';
 import { applianceTable, defectTables, verdict } from './findings';
-import { banner, fact, grid, heading, ink, typed } from './parts';
+import { areShort, banner, fact, grid, heading, ink, typed } from './parts';
 import type { Sheet } from './sheet';
 
 const TITLE = 'Gas Safety Record';
@@ -82,6 +82,7 @@ function declaration(
       : { text: 'Not signed', marginTop: 4 };
   const absent =
     !signatures.customerSignatureKey && record.customerAbsentReason;
+  const fitsItsBox = areShort([record.customerAbsentReason]);
   return [
     {
       unbreakable: true,
@@ -97,7 +98,10 @@ function declaration(
                 drawn(signatures.engineerSignatureKey),
               ],
               absent
-                ? fact("Customer's signature", 'Customer not present')
+                ? fact(
+                    'Customer not present',
+                    fitsItsBox ? absent : 'The reason is below.',
+                  )
                 : [
                     fact("Customer's signature", ACKNOWLEDGEMENT),
                     drawn(signatures.customerSignatureKey),
@@ -107,7 +111,9 @@ function declaration(
         ),
       ],
     },
-    absent ? fact('Why the customer was not present', absent) : [],
+    absent && !fitsItsBox
+      ? fact('Why the customer was not present', absent)
+      : [],
   ];
 }
 

@@ -12,13 +12,17 @@ import {
   type GasRecord,
 } from '@fluebook/contract';
 import type { Content, TableCell } from 'pdfmake/interfaces';
-import { banner, columnTitles, grid, heading, tones, typed } from './parts';
+import {
+  areShort,
+  banner,
+  columnTitles,
+  grid,
+  heading,
+  tones,
+  typed,
+} from './parts';
 
 const BLANK = '–';
-
-/** pdfmake drops whatever it may not break and can't fit on a page, so only short rows are kept whole. */
-const areShort = (texts: string[]) =>
-  texts.every(text => text.length < 300 && text.split('\n').length < 10);
 
 const isAdvice = ({ category }: Defect) =>
   category === 'not_to_current_standards';

@@ -98,3 +98,7 @@ export const banner = (
       ],
     ],
   );
+
+/** pdfmake drops whatever it may not break and can't fit on a page, so only short text is kept whole. */
+export const areShort = (texts: string[]) =>
+  texts.every(text => text.length < 300 && text.split(/[\r\n]/).length < 10);
