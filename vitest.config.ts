@@ -4,7 +4,7 @@ export default defineConfig({
   test: {
     include: [
       '{contract,server}/test/**/*.test.ts',
-      'test/{api,dev,phone}/**/*.test.ts',
+      'test/{api,commands,phone}/**/*.test.ts',
     ],
     globalSetup: 'test/support/prerequisites.ts',
     testTimeout: 60_000,
