@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import {
+  delayReply,
   failWith,
   foreignPage,
   hang,
@@ -7,7 +8,7 @@ import {
   unreachable,
 } from '../memory-api/faults';
 import { workingDay } from './phone';
-import { DAY, MINUTE } from './virtualClock';
+import { DAY, MINUTE, SECOND } from './virtualClock';
 
 async function expiredWithWork() {
   const day = await workingDay();
@@ -187,3 +188,27 @@ test('a 401 that a refresh does not cure causes no loop and no sign-out', async 
   expect(api.sent(/refresh/)).toHaveLength(1);
   expect(phone.session.status).toBe('active');
 });
+
+test.each([
+  ['a sign-out', false],
+  ['a colleague’s sign-in', true],
+])(
+  'a sign-in whose reply arrives after %s changes nothing, and its session is ended',
+  async (_, handedOver) => {
+    const { clock, api, phone, engineer } = await workingDay();
+    api.endSessions(engineer);
+    await phone.sync.cache.refresh();
+    api.disrupt(/login/, delayReply(10 * SECOND), { times: 1 });
+    const late = Promise.allSettled([phone.signIn(engineer)]);
+    await clock.pass(SECOND);
+    await phone.signOut();
+    if (handedOver) {
+      await phone.signIn(api.addEngineer());
+    }
+    const { session } = phone;
+
+    await clock.finish(late);
+    expect(phone.session).toBe(session);
+    expect(api.liveSessions(engineer)).toBe(0);
+  },
+);

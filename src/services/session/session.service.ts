@@ -7,7 +7,7 @@ import {
   type Grant,
 } from '@fluebook/contract';
 import { postLogin, postLogout } from '../api/endpoints/auth.api';
-import { hasCode } from '../api/errors';
+import { hasCode, NoAccess } from '../api/errors';
 import { cell } from '../observable';
 import { oneAtATime } from '../timing';
 import { createAccess, sendUnder, type Access } from './access';
@@ -27,6 +27,8 @@ export function createSession<Work extends SessionWork>(
   const state = cell<SessionState<Work>>({ status: 'signed_out' });
   const inTurn = oneAtATime();
   let access: Access | undefined;
+  /** Counts sign-ins and sign-outs, so that a slow sign-in can't undo a later one of either. */
+  let requests = 0;
 
   function occupant(): Occupant<Work> | undefined {
     const current = state.get();
@@ -159,6 +161,7 @@ export function createSession<Work extends SessionWork>(
 
     async signIn(credentials: Credentials) {
       const asked = occupant();
+      const request = ++requests;
       const grant = await postLogin(send, credentials).catch(async error => {
         // A mistyped address proves nothing about the engineer whose phone this is.
         if (
@@ -173,7 +176,9 @@ export function createSession<Work extends SessionWork>(
         }
         throw error;
       });
-      await inTurn(() => admit(grant)).catch(error => {
+      await inTurn(() =>
+        request === requests ? admit(grant) : Promise.reject(new NoAccess()),
+      ).catch(error => {
         endOnServer(grant);
         throw error;
       });
@@ -192,6 +197,7 @@ export function createSession<Work extends SessionWork>(
           requireNothingUnsent(current);
         }
         if (current) {
+          requests++;
           await vacate(current);
         }
       }),
