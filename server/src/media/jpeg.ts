@@ -35,8 +35,13 @@ export const measureJpeg = (path: string) =>
 
 /** A signature without the blank pad around it, as a data: address. */
 export async function signatureImage(path: string): Promise<string> {
-  const jpeg = await sharp(path)
-    .trim({ threshold: 40 })
+  const image = sharp(path);
+  const { width, height } = await image.metadata();
+  // sharp can't trim fewer than three pixels.
+  const jpeg = await (Math.min(width, height) < 3
+    ? image
+    : image.trim({ threshold: 40 })
+  )
     .resize(900, 300, { fit: 'inside', withoutEnlargement: true })
     .jpeg({ quality: 90 })
     .toBuffer();

@@ -40,7 +40,7 @@ export async function sheetFor(
   const details = only(
     await sql<JobDetails>(
       `select address_line1 as "addressLine1", address_line2 as "addressLine2", town, postcode,
-              nullif(email_key(customer.email), '') as "customerEmail",
+              mail_address(customer.email) as "customerEmail",
               engineer.full_name as "engineerName", registration_number as "registrationNumber",
               registration_expiry as "registrationExpiry",
               coalesce((select completed_at from visit_report where job_id = job.id), closed_at) as "completedAt"

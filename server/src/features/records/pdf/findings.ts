@@ -65,6 +65,17 @@ export function verdict({
       'Read the defects and the action taken, below.',
     );
   }
+  if (
+    appliances.some(appliance =>
+      checkNames.some(check => appliance[check] === false),
+    )
+  ) {
+    return banner(
+      'warning',
+      'Not every check was passed',
+      'Read the checks and the advice, below.',
+    );
+  }
   return tightnessPass &&
     appliances.length > 0 &&
     appliances.every(({ safeToUse }) => safeToUse)
@@ -171,7 +182,10 @@ export function defectTables(record: GasRecord): Content {
     heading('Safety defects'),
     warnings.length > 0
       ? defectTable(warnings, record)
-      : { text: 'None found.', marginBottom: 8 },
+      : {
+          text: 'None classed as Immediately Dangerous or At Risk.',
+          marginBottom: 8,
+        },
     advice.length > 0 ? [heading('Advice'), defectTable(advice, record)] : [],
   ];
 }

@@ -2,7 +2,6 @@ import type {
   Content,
   ContentText,
   CustomTableLayout,
-  Size,
   TableCell,
 } from 'pdfmake/interfaces';
 
@@ -31,27 +30,40 @@ const ruled: CustomTableLayout = {
   paddingBottom: () => 4,
 };
 
-/** What somebody typed. A run with no spaces may break, where it would otherwise leave the page. */
+/** What somebody typed. Breaking a very long run of letters is slow unless it is given places to break. */
 export const typed = (text: string): ContentText => ({
   text: text
     .normalize('NFC')
     .replace(/\r\n?/g, '\n')
     .replace(/[^\P{Cc}\n]/gu, ' ')
-    .split(/(\S{17,})/)
-    .map((run, index) =>
-      index % 2 ? { text: run, wordBreak: 'break-all' } : run,
-    ),
+    .replace(/\S{48}(?=\S)/gu, '$&\u200b'),
 });
 
-export const grid = (
-  widths: Size[],
+const CONTENT_WIDTH = 515;
+const CELL_FRAME = 10.5;
+
+/** Each `*` takes a share of the width that is left. pdfmake's own would grow to fit a long word. */
+export function grid(
+  widths: (number | '*')[],
   body: TableCell[][],
   options: { headerRows?: number; dontBreakRows?: boolean } = {},
-): Content => ({
-  table: { widths, body, ...options },
-  layout: ruled,
-  marginBottom: 8,
-});
+): Content {
+  const fixed = widths.filter(width => width !== '*');
+  const left = fixed.reduce(
+    (rest, width) => rest - width,
+    CONTENT_WIDTH - CELL_FRAME * widths.length,
+  );
+  const share = left / (widths.length - fixed.length);
+  return {
+    table: {
+      widths: widths.map(width => (width === '*' ? share : width)),
+      body,
+      ...options,
+    },
+    layout: ruled,
+    marginBottom: 8,
+  };
+}
 
 export const columnTitles = (titles: string[]): TableCell[] =>
   titles.map(text => ({ text, bold: true, fontSize: 7.5, ...tones.neutral }));
