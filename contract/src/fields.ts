@@ -9,7 +9,10 @@ export const instantSchema = z.iso
     offset: true,
     error: 'Give a time such as 2027-03-09T14:30:00Z.',
   })
-  .regex(/^2\d{3}-.*(Z|[+-](0\d|1[0-4]):\d\d)$/, 'That time is out of range.');
+  .regex(
+    /^(?!2000)2[0-8]\d\d-.{0,25}(Z|[+-](0\d|1[0-4]):\d\d)$/,
+    'That time is out of range.',
+  );
 
 /** A calendar day as `YYYY-MM-DD`, kept as text so that no time zone moves it. */
 export const daySchema = z.iso.date();

@@ -7,6 +7,11 @@ create function email_key(email text) returns text
 language sql immutable parallel safe
 return replace(lower(btrim(email, E' \t\r\n\u00a0\ufeff')), '’', '''');
 
+-- The first address in whatever the office typed, or null if there is none ("n/a").
+create function mail_address(typed text) returns text
+language sql immutable parallel safe
+return substring(email_key(typed) from '[^\s@,;:<>()"/]+@[^\s@,;:<>()"/]*\w');
+
 create function current_engineer_id() returns uuid
 language sql stable parallel safe
 return nullif(current_setting('app.engineer_id', true), '')::uuid;

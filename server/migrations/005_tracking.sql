@@ -84,6 +84,19 @@ create trigger end_sharing after update of active on engineer
 for each row when (not new.active)
 execute function internal.end_sharing_of_engineer();
 
+-- Renewing a session opens the new one before it ends the old, and so goes on sharing.
+create function internal.end_sharing_with_last_session() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update tracking_session set ended_at = now()
+  where engineer_id = new.engineer_id and ended_at is null
+    and not exists (select from auth.session where engineer_id = new.engineer_id and auth.is_live(session));
+  return null;
+end $$;
+
+create trigger end_sharing after update of ended_at on auth.session
+for each row execute function internal.end_sharing_with_last_session();
+
 alter table tracking_session enable row level security;
 
 grant select, insert (id, job_id, token),

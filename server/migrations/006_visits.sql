@@ -59,6 +59,20 @@ create trigger locked before update on visit_report
 for each row when (old.state = 'completed')
 execute function internal.refuse_change('a completed report cannot be changed');
 
+-- Its report is locked, so the engineer could never complete the job a second time.
+create function internal.keep_completed() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  if exists (select from visit_report where job_id = new.id and state = 'completed') then
+    raise check_violation using message = 'a completed visit cannot be reopened: book a new job';
+  end if;
+  return new;
+end $$;
+
+create trigger keep_completed before update of status on job
+for each row when (old.closed_at is not null and new.status in ('assigned', 'travelling', 'on_site'))
+execute function internal.keep_completed();
+
 alter table visit_report enable row level security;
 alter table photo enable row level security;
 alter table removed_photo enable row level security;

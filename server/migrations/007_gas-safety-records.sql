@@ -112,6 +112,19 @@ for each row execute function internal.require_draft();
 create trigger locked before insert or update or delete on defect
 for each row execute function internal.require_draft();
 
+-- Nobody may issue a record over another engineer's signature.
+create function internal.unsign_draft() returns trigger
+language plpgsql security definer set search_path = public, pg_temp as $$
+begin
+  update gas_safety_record set engineer_signature_key = null, customer_signature_key = null
+  where job_id = new.id and state = 'draft';
+  return null;
+end $$;
+
+create trigger unsign_draft after update of engineer_id on job
+for each row when (old.engineer_id <> new.engineer_id)
+execute function internal.unsign_draft();
+
 alter table gas_safety_record enable row level security;
 alter table appliance_check enable row level security;
 alter table defect enable row level security;

@@ -64,11 +64,13 @@ function drawMap({ firstName = '', destination, lat, lng }) {
   const { map, home, engineer } = drawn;
   const position =
     lat === undefined || lng === undefined ? undefined : { lat, lng };
-  map.fitBounds(L.latLngBounds(destination, position ?? destination), {
-    padding: [48, 56],
-    maxZoom: 16,
-    animate: false,
-  });
+  const frame = () =>
+    map.fitBounds(L.latLngBounds(destination, position ?? destination), {
+      padding: [48, 56],
+      maxZoom: 16,
+      animate: false,
+    });
+  frame().off('resize').on('resize', frame);
   home.setLatLng(destination).addTo(map);
   if (position) {
     engineer.setLatLng(position).addTo(map);
@@ -97,7 +99,8 @@ function show(view) {
 async function poll() {
   try {
     const reply = await fetch(`${location.pathname}/position`, {
-      signal: AbortSignal.timeout(POLL_MS),
+      // Safari has had this only since version 16.
+      signal: AbortSignal.timeout?.(POLL_MS),
     });
     if (!reply.ok) {
       throw new Error(reply.statusText);

@@ -54,6 +54,7 @@ export async function buildApp(
   const app: FastifyInstance = Fastify({
     https: cert ? { cert, key } : null,
     trustProxy: TRUST_PROXY ?? false,
+    routerOptions: { maxParamLength: 2000 },
     bodyLimit: limits.jsonBytes,
     // Long enough for a photo on one bar of signal.
     requestTimeout: 5 * 60_000,

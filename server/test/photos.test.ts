@@ -76,6 +76,14 @@ test('a form with no file, two files or a bad field is refused', async () => {
     edit(form);
     return outcome(await api.post('/photos', form));
   };
+  for (const time of [
+    '2000-01-01T00:00:00+01:00',
+    `2027-01-01T00:00:00.${'1'.repeat(200)}Z`,
+  ]) {
+    expect(await send(form => form.set('takenAt', time))).toBe(
+      '400 invalid_request',
+    );
+  }
   expect(await send(form => form.delete('file'))).toBe('400 invalid_request');
   expect(await send(form => form.append('file', form.get('file')))).toBe(
     '400 invalid_request',

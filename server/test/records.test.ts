@@ -2,6 +2,7 @@ import { rename } from 'node:fs/promises';
 import { expect, test } from 'vitest';
 import { outcome, times } from '../../test/support/http';
 import { pdfText } from '../../test/support/pdf';
+import { picture, samplePhoto } from '../../test/support/samples';
 import { signInAt } from '../../test/support/stack';
 import { stackForFile } from '../../test/support/stackForFile';
 
@@ -135,6 +136,51 @@ test('a PDF that can’t be stored uses no serial', async () => {
   expect(outcome(failed)).toBe('507 storage_failed');
   expect((await api.issue(job)).body.serial).toBe('AW-2016-000001');
   expect(await stack.mailTo(job.customerEmail)).toHaveLength(1);
+});
+
+test.each([
+  ['n/a', null],
+  [' One@Example.com; two@example.com', 'one@example.com'],
+  ['Jo Bloggs <jo@example.com>', 'jo@example.com'],
+])(
+  'with %j as the customer’s address, the app is told truly where mail goes',
+  async (email, address) => {
+    now = '2014-03-10T12:00:00Z';
+    const { api, job } = await stack.engineerWithJob({
+      status: 'completed',
+      customer: { email },
+    });
+    await api.signedDraft(job);
+    expect((await api.get('/jobs')).body.jobs[0].customer.email).toBe(address);
+    expect((await api.issue(job)).body.customerEmail).toBe(address);
+    expect(await stack.mailTo(address)).toHaveLength(address ? 1 : 0);
+  },
+);
+
+test('a reassigned draft must be signed again, and its visit cannot be reopened', async () => {
+  const { job } = await readyToIssue('2014-03-10T12:00:00Z');
+  const { api, engineer } = await stack.engineerWithJob();
+  await stack.reassignJob(job, engineer);
+  expect((await api.issue(job)).body.message).toBe(
+    "Add the engineer's signature.",
+  );
+  await expect(
+    stack.office.sql(`update job set status = 'assigned' where id = $1`, [
+      job.id,
+    ]),
+  ).rejects.toThrow('book a new job');
+});
+
+test('letters that would print as boxes are refused by name, and the smallest signature prints', async () => {
+  const { api, job } = await readyToIssue('2013-03-10T12:00:00Z');
+  await api.signedDraft(job, { ownerName: '王伟 Wang' });
+  expect((await api.issue(job)).body.message).toContain('“王伟”');
+  const { body } = await api.upload(
+    samplePhoto(job, 'signature'),
+    await picture(1, 1).jpeg().toBuffer(),
+  );
+  await api.signedDraft(job, { customerSignatureKey: body.storageKey });
+  expect((await api.issue(job)).body.serial).toBe('AW-2013-000001');
 });
 
 test('100 records issued at once on two instances, among repeats and failures, get serials with no gaps and one mail each', async () => {

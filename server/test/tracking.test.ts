@@ -61,6 +61,11 @@ test.each([
   ],
   ['a newer link', 'ended', ({ api, job }) => api.share(job)],
   ['no access', 'ended', ({ api, job }) => api.logNoAccess(job)],
+  [
+    'the last session ending',
+    'ended',
+    ({ engineer }) => stack.endSessions(engineer),
+  ],
   ['cancellation', 'ended', ({ job }) => stack.cancelJob(job)],
   [
     'reassignment',

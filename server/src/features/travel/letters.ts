@@ -9,13 +9,13 @@ export const trackingLinkLetter: Letter = async (
   const [journey] = await database.sql<
     Recipient & { token: string; engineerName: string }
   >(
-    `select customer.full_name as name, email_key(customer.email) as address, token,
+    `select customer.full_name as name, mail_address(customer.email) as address, token,
             engineer.full_name as "engineerName"
      from tracking_session
      join engineer on engineer.id = tracking_session.engineer_id
      join job on job.id = job_id
      join customer on customer.id = customer_id
-     where tracking_session.id = $1 and is_live(tracking_session) and email_key(customer.email) <> ''`,
+     where tracking_session.id = $1 and is_live(tracking_session) and mail_address(customer.email) is not null`,
     [id],
   );
   return (
