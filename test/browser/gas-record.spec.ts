@@ -13,6 +13,7 @@ async function openRecord(app, stack, columns = {}, engineerColumns = {}) {
   await app.signIn(engineer);
   await app.openJob();
   await app.tap('Gas safety record');
+  await app.sees('Same as customer');
   return { engineer, job };
 }
 
@@ -33,7 +34,8 @@ async function sign(app, signer) {
     await app.page.mouse.move(x + 70 + 32 * index, y + height, { steps: 4 });
   }
   await app.page.mouse.up();
-  await app.tap('Save the signature');
+  // Issue is underneath, and the second tap must not reach it.
+  await app.button('Save the signature').dblclick({ delay: 60 });
   await expect(app.button(`Sign again, ${signer}'s signature`)).toBeVisible();
 }
 

@@ -112,6 +112,7 @@ test('with the permission denied, travel starts and no link is sent', async ({
   await app.review('travelling-denied');
   await expect.poll(() => stack.historyOf(job)).toEqual(['travelling']);
   await app.tap('Allow location');
+  await app.tap('Open settings');
   await expect.poll(() => app.simulated('handedOver')).toMatch(/settings/);
   expect(await links(stack, job)).toEqual([]);
   expect(await stack.mailTo(job.customerEmail)).toEqual([]);

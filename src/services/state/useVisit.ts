@@ -9,5 +9,5 @@ export function useVisit({ id }: Job) {
   const { sync } = useWork();
   const held = useObserved(sync.visits).get(id);
   const fetch = useLoaded(useCallback(() => sync.refreshVisit(id), [sync, id]));
-  return { visit: held ?? emptyVisit, fetch };
+  return { visit: held ?? emptyVisit, known: held !== undefined, fetch };
 }

@@ -28,8 +28,9 @@ export function Findings({
   const [placing, setPlacing] = useState<{
     onChoose(applianceId: string | null): void;
   }>();
+  // iOS may refuse to open a sheet in the same moment that the warning closes.
   const askWhere = (onChoose: (applianceId: string | null) => void) =>
-    change(() => setPlacing({ onChoose }));
+    change(() => setTimeout(() => setPlacing({ onChoose }), 100));
 
   function removeAppliance(id: string, index: number) {
     const itsDefects = form

@@ -12,6 +12,7 @@ import {
   type NoticeProps,
 } from '../../../shared/components/ui';
 import { useShareCertificate } from '../../certificates';
+import { RegistrationNotice } from '../../profile';
 import { SyncBanner } from '../../sync';
 
 const waits = {
@@ -19,7 +20,8 @@ const waits = {
     tone: 'warning',
     icon: 'cloud-upload-outline',
     title: 'Will issue when online',
-    detail: 'It is safe on this phone, and will be issued and sent by itself.',
+    detail:
+      'It is safe on this phone, and goes to be issued as soon as there is signal.',
   },
   online: {
     tone: 'brand',
@@ -46,6 +48,7 @@ export function AwaitingIssue({
   return (
     <Page title="Gas safety record" banner={<SyncBanner />}>
       <Notice {...(stuck ? waits.stuck : wait)} />
+      <RegistrationNotice />
       {record && (
         <Panel>
           <Copy selectable>{recordText(record)}</Copy>

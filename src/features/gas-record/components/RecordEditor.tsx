@@ -63,7 +63,7 @@ export function RecordEditor({
       title="Gas safety record"
       banner={<SyncBanner />}
       draft={draft}
-      actions={actions}
+      actions={signing ? [] : actions}
     >
       {rejection ? (
         <Notice

@@ -3,7 +3,7 @@ import {
   storageKeyOf,
   type SignatureField,
 } from '@fluebook/contract';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { get } from 'react-hook-form';
 import { useWork } from '../../../services/state';
 import type { FormFields } from '../../../shared/forms/formFields';
@@ -24,8 +24,8 @@ export function useSignatures(
 ) {
   const { pictures, sync } = useWork();
   const [question, setQuestion] = useState<Question>();
-  const signedUnder = useRef<string>(undefined);
-  signedUnder.current ??= JSON.stringify(form.getValues());
+  /** Fields that were blank at signing, and are being filled in. */
+  const [filling] = useState(() => new Set<string>());
 
   function setSignature(field: SignatureField, key: string | null) {
     const old = sync
@@ -56,12 +56,13 @@ export function useSignatures(
   }
 
   useImperativeHandle(fields.gate, () => (name: string, edit: () => void) => {
-    const signed = signatureFields.some(field => form.getValues(field));
-    const answer =
-      signed && name !== 'customerAbsentReason'
-        ? get(JSON.parse(signedUnder.current ?? '{}'), name)
-        : null;
-    return String(answer ?? '').trim() ? change(edit) : edit();
+    if (
+      name === 'customerAbsentReason' ||
+      !String(get(form.getValues(), name) ?? '').trim()
+    ) {
+      filling.add(name);
+    }
+    return filling.has(name) ? edit() : change(edit);
   });
 
   return {
@@ -76,7 +77,7 @@ export function useSignatures(
       if (field === 'customerSignatureKey') {
         form.setValue('customerAbsentReason', '');
       }
-      signedUnder.current = JSON.stringify(form.getValues());
+      filling.clear();
     },
   };
 }

@@ -1,11 +1,14 @@
 import { noAccessSchema, type Job } from '@fluebook/contract';
-import { useState } from 'react';
+import { differenceInMinutes } from 'date-fns';
+import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { NoAccessDraft } from '../../../services/drafts/schemas';
 import { usePosition, useTask, useWork } from '../../../services/state';
 import { noAccessChange } from '../../../services/sync/changes';
 import { useDraftForm } from '../../../shared/forms';
 import { useCamera } from '../../photos';
+
+const SAME_VISIT_MINUTES = 60;
 
 const blank: NoAccessDraft = { photo: null, attempts: [], note: '' };
 
@@ -16,11 +19,21 @@ export function useNoAccessLog(job: Job, onSaved: () => void) {
   const { position } = usePosition({ prompt: true });
   const camera = useCamera();
 
-  // A draft's photo is older than the screen if the app was closed behind the camera.
-  const [openedAt] = useState(photo?.takenAt ?? stamp().at);
-  const arrivedAt =
-    job.events.filter(({ toStatus }) => toStatus === 'on_site').at(-1)?.at ??
-    openedAt;
+  // A draft outlives the app being closed behind the camera, but an old photo is of another visit.
+  const [opened] = useState(() => {
+    const { at } = stamp();
+    const recent =
+      photo && differenceInMinutes(at, photo.takenAt) < SAME_VISIT_MINUTES;
+    return { at: recent ? photo.takenAt : at, withOldPhoto: photo && !recent };
+  });
+  useEffect(() => {
+    if (opened.withOldPhoto) {
+      draft.form.setValue('photo', null);
+    }
+  }, [draft.form, opened]);
+
+  const lastMove = job.events.at(-1);
+  const arrivedAt = lastMove?.toStatus === 'on_site' ? lastMove.at : opened.at;
 
   const takePhoto = useTask(async () => {
     const captured = await camera.take();

@@ -1,6 +1,7 @@
 import type { Customer } from '@fluebook/contract';
 import type { SharingState } from '../../../services/travel/sharing.service';
 import {
+  ActionButton,
   ActionRow,
   Copy,
   Notice,
@@ -52,7 +53,16 @@ export function SharingPanel({
         ? [notices.denied, 'Allow location']
         : [notices.off, 'Share location'];
     return (
-      <Notice {...notice} action={{ label, onPress: travel.startSharing }} />
+      <>
+        <Notice {...notice} action={{ label, onPress: travel.startSharing }} />
+        {travel.refused && !allowed && (
+          <ActionButton
+            label="Open settings"
+            look="plain"
+            onPress={travel.openSettings}
+          />
+        )}
+      </>
     );
   }
 

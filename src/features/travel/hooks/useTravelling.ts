@@ -1,4 +1,5 @@
 import { firstNameOf, type Job } from '@fluebook/contract';
+import { useState } from 'react';
 import {
   useDevice,
   useObserved,
@@ -11,6 +12,7 @@ export function useTravelling(job: Job) {
   const { locator, handset } = useDevice();
   const { account, work } = useOccupant();
   const { journey, sharing } = work;
+  const [refused, setRefused] = useState(false);
   const url = useObserved(sharing.url);
   const sender = `${firstNameOf(account.engineer.fullName)} from ${
     account.company.name
@@ -28,11 +30,15 @@ export function useTravelling(job: Job) {
       ),
     ).run,
     stopSharing: useTask(sharing.stopSharing).run,
+    startSharing: useTask(async () => {
+      const allowed = await locator.askPermission();
+      setRefused(!allowed);
+      if (allowed) {
+        await sharing.startSharing(job.id);
+      }
+    }).run,
     // Once the system has stopped prompting, only its settings can allow it.
-    startSharing: useTask(async () =>
-      (await locator.askPermission())
-        ? sharing.startSharing(job.id)
-        : handset.openAppSettings(),
-    ).run,
+    refused,
+    openSettings: useTask(handset.openAppSettings).run,
   };
 }

@@ -1,12 +1,24 @@
-import { useFieldArray, type Control } from 'react-hook-form';
+import { useState } from 'react';
+import { useFieldArray, type UseFormReturn } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import type { ReportDraft } from '../../../services/drafts/schemas';
-import { GlyphButton, TextBox } from '../../../shared/components/ui';
+import { GlyphButton, Prompt, TextBox } from '../../../shared/components/ui';
 import { AddAnother, Chapter } from '../../../shared/forms';
 import { gap } from '../../../theme';
 
-export function PartsUsed({ control }: { control: Control<ReportDraft> }) {
+export function PartsUsed({
+  form: { control, getValues },
+}: {
+  form: UseFormReturn<ReportDraft>;
+}) {
   const { fields, append, remove } = useFieldArray({ control, name: 'parts' });
+  const [doomed, setDoomed] = useState<number>();
+  const nameOf = (index: number) => getValues(`parts.${index}.name`).trim();
+
+  function removeDoomed() {
+    setDoomed(undefined);
+    remove(doomed);
+  }
 
   return (
     <Chapter icon="cog-outline" title="Parts used">
@@ -31,14 +43,14 @@ export function PartsUsed({ control }: { control: Control<ReportDraft> }) {
               label="Quantity"
               inputMode="numeric"
               selectTextOnFocus
-              trailing={
-                <GlyphButton
-                  label={`Remove part ${index + 1}`}
-                  icon="delete-outline"
-                  ink="quiet"
-                  onPress={() => remove(index)}
-                />
-              }
+            />
+          </View>
+          <View style={styles.bin}>
+            <GlyphButton
+              label={`Remove part ${index + 1}`}
+              icon="delete-outline"
+              ink="quiet"
+              onPress={() => (nameOf(index) ? setDoomed(index) : remove(index))}
             />
           </View>
         </View>
@@ -49,6 +61,16 @@ export function PartsUsed({ control }: { control: Control<ReportDraft> }) {
         count={fields.length}
         onPress={() => append({ name: '', qty: '1' })}
       />
+      {doomed !== undefined && (
+        <Prompt
+          icon="delete-outline"
+          tone="warning"
+          title="Remove this part?"
+          message={nameOf(doomed)}
+          confirm={{ label: 'Remove', look: 'danger', onPress: removeDoomed }}
+          onClose={() => setDoomed(undefined)}
+        />
+      )}
     </Chapter>
   );
 }
@@ -56,5 +78,6 @@ export function PartsUsed({ control }: { control: Control<ReportDraft> }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: gap[8] },
   name: { flex: 1 },
-  quantity: { width: 116 },
+  quantity: { width: 80 },
+  bin: { marginTop: gap[24], marginLeft: -gap[8], marginRight: -gap[12] },
 });

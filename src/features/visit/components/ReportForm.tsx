@@ -54,7 +54,7 @@ export function ReportForm({
           multiline
         />
       </Chapter>
-      <PartsUsed control={control} />
+      <PartsUsed form={draft.form} />
       {photoSlots.map(({ kind, title }) => (
         <Chapter key={kind} icon="camera-outline" title={title}>
           <Marked name={`photos.${kind}`}>

@@ -9,7 +9,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gap, themed } from '../../../theme';
 import { FormFieldsContext, type FormFields } from '../../forms/formFields';
-import { ActionRow, Copy, GlyphButton, Notice, type Action } from '../ui';
+import { Copy, GlyphButton, Notice, type Action } from '../ui';
+import { ActionBar } from './ActionBar';
 
 interface Props {
   title: string;
@@ -86,9 +87,7 @@ export function Page({
         </ScrollView>
       )}
       {actions.length > 0 ? (
-        <View style={[styles.bar, { paddingBottom: homeBar + gap[12] }]}>
-          <ActionRow actions={actions} />
-        </View>
+        <ActionBar actions={actions} homeBar={homeBar} />
       ) : (
         <View style={{ height: homeBar }} />
       )}
@@ -114,12 +113,5 @@ const useStyles = themed(palette =>
     },
     title: { flex: 1, paddingVertical: gap[16], paddingHorizontal: gap[4] },
     tabTitle: { paddingHorizontal: gap[12] },
-    bar: {
-      paddingTop: gap[12],
-      paddingHorizontal: gap[16],
-      borderTopWidth: 1,
-      borderColor: palette.divider,
-      backgroundColor: palette.surface,
-    },
   }),
 );
