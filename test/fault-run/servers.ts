@@ -7,6 +7,7 @@ export function createServers(ground) {
   const counts = { requests: 0, cutOff: 0, serverErrors: 0 };
   /** The last output of each process that stopped by itself. */
   const crashes = [];
+  let starting;
   let onRequest;
 
   async function adapter(request) {
@@ -23,25 +24,42 @@ export function createServers(ground) {
     }
   }
 
+  /** Says whether the server was still taking requests. */
+  const retire = server =>
+    running.includes(server) &&
+    running.splice(running.indexOf(server), 1).length > 0;
+
   async function kill(server) {
-    running.splice(running.indexOf(server), 1);
+    retire(server);
     await server.stop('SIGKILL');
+  }
+
+  /** A server won't start without its database, so this tries again as a supervisor would. */
+  async function start(triesLeft = 10) {
+    try {
+      const server = await spawnServer(await ground.environment());
+      running.push(server);
+      server.exited.then(
+        () => retire(server) && crashes.push(server.output.slice(-2_000)),
+      );
+    } catch (error) {
+      if (triesLeft === 0) {
+        throw error;
+      }
+      await start(triesLeft - 1);
+    }
   }
 
   return {
     network: { apiUrl: '', adapter },
     counts,
-    kill,
-    killAll: () => Promise.all([...running].map(kill)),
     crashes,
+    add: () => (starting = start()),
+    kill,
 
-    async add() {
-      const server = await spawnServer(await ground.environment());
-      running.push(server);
-      server.exited.then(
-        () =>
-          running.includes(server) && crashes.push(server.output.slice(-2_000)),
-      );
+    async killAll() {
+      await Promise.allSettled([starting]);
+      await Promise.all([...running].map(kill));
     },
 
     /** Gives the next server to be sent a request for such a path, or any server if none comes. */
