@@ -25,6 +25,8 @@ export async function startHost({ port, apiUrl, inbox, actions }: Hosted) {
       hot: false,
       setupExitSignals: false,
       client: {
+        // Stands for the page's own address, whether that says localhost or 127.0.0.1.
+        webSocketURL: 'auto://0.0.0.0:0/ws',
         logging: 'error',
         overlay: { errors: true, warnings: false, runtimeErrors: false },
       },
