@@ -50,7 +50,7 @@ export function runEntry(
   };
   for (const stream of [child.stdout, child.stderr]) {
     stream.on('data', text => {
-      run.output += run.output.length < KEPT_OUTPUT ? text : '';
+      run.output = (run.output + text).slice(-KEPT_OUTPUT);
     });
   }
   return run;

@@ -49,6 +49,8 @@ export function startMailWorker(context: ServerContext): () => Promise<void> {
     schema: 'mail_queue',
     concurrency: 3,
     noHandleSignals: true,
+    // Unbatched, a failure to record a job's outcome is an unhandled rejection, which ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: [],
     taskList: Object.fromEntries(
       Object.entries(letters).map(([name, letter]) => [
