@@ -1,8 +1,9 @@
 import { v4 as newId } from 'uuid';
+import { z } from 'zod';
 import type { Send } from './api/client';
 import { openCertificates } from './certificates/certificates.service';
 import { openDrafts } from './drafts/drafts.service';
-import { cell, derive } from './observable';
+import { derive } from './observable';
 import { openPictures } from './pictures/pictures.service';
 import { deletionChange } from './sync/changes';
 import { openSync } from './sync/sync.service';
@@ -18,8 +19,10 @@ export function openWork(tools: WorkTools) {
   const drafts = openDrafts(tools.storage, sync);
   const pictures = openPictures(tools, sync, drafts.noAccess.photos);
   const certificates = openCertificates(tools, sync);
-  const deletionRequested = cell(false);
-  sync.onDelivered(deletionChange, async () => deletionRequested.set(true));
+  const flags = tools.storage.shelf('cache', 'flags', z.boolean());
+  sync.onDelivered(deletionChange, () =>
+    flags.put({ deletionRequested: true }),
+  );
 
   return {
     sync,
@@ -28,7 +31,9 @@ export function openWork(tools: WorkTools) {
     drafts,
     pictures,
     certificates,
-    deletionRequested,
+    deletionRequested: derive([flags.items], () =>
+      flags.get('deletionRequested'),
+    ),
     unsent: derive([sync.queue.entries], () => sync.queue.entries.get().length),
 
     /** The id and time of a change that is being made now. */

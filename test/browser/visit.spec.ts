@@ -199,7 +199,7 @@ test('a draft stays readable after its job is reassigned', async ({
   await app.push();
   await app.tap('Back to Jobs');
   await app.openTab('Profile');
-  await app.tap(/^Sync queue/);
+  await app.tap('Sync queue, 1 unsent change');
   await app.sees('Findings: Flue terminal is loose');
   await app.review('sync-stranded');
 });

@@ -24,7 +24,7 @@ export function createMemoryApi(clock = systemClock) {
     visiting,
     photos(book, visitOf),
     records(clock.now, book, visitOf),
-    travel(clock.now, book),
+    travel(clock.now, book, auth.office),
     deletion(clock.now),
   ];
   const publicRoutes = { ...auth.routes, 'GET /health': () => {} };

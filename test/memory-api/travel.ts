@@ -9,7 +9,7 @@ import {
   sharingRules,
 } from '@fluebook/contract';
 
-export function travel(now: () => number, book) {
+export function travel(now: () => number, book, roster) {
   const links = new Map();
   const linksOf = job => [...links.values()].filter(link => link.job === job);
 
@@ -71,6 +71,13 @@ export function travel(now: () => number, book) {
     },
 
     office: {
+      endSessions(engineer) {
+        roster.endSessions(engineer);
+        links.forEach(
+          link => (link.ended ||= link.engineer.id === engineer.id),
+        );
+      },
+
       /** What has become of each link that a job's customer was sent. */
       linksOf: job =>
         linksOf(job).map(link => (isLive(link) ? 'live' : 'ended')),

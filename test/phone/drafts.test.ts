@@ -101,7 +101,7 @@ test('the draft of a job that is reassigned in mid-sentence stays readable under
   expect([stranded(phone), phone.storedKeys(/drafts/)]).toEqual([[], []]);
 });
 
-test('a cancellation strands a no-access draft, but leaves the report open', async () => {
+test('a cancellation lists every draft that the office has not received', async () => {
   const { api, phone, job } = await onSite();
   const { report, noAccess } = phone.work.drafts;
   await report.save(job.id, typed('Leak'));
@@ -109,6 +109,7 @@ test('a cancellation strands a no-access draft, but leaves the report open', asy
   api.cancelJob(job);
   await phone.sync.cache.refresh();
   expect(stranded(phone)).toMatchObject([
+    { title: 'Visit report', jobId: job.id },
     { title: 'No-access log', text: 'Attempts made: Knocked' },
   ]);
 });

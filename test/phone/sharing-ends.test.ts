@@ -10,7 +10,7 @@ async function expectSharingOver({ clock, api, device, job, phone }) {
   expect(api.sent(/PATCH/)).toHaveLength(posted);
   expect(api.linksOf(job)).toEqual(['ended']);
   expect([device.isLocating(), device.awake]).toEqual([false, false]);
-  expect(phone.storedKeys(/sharing/)).toEqual([]);
+  expect(phone.storedKeys(/cache.*sharing/)).toEqual([]);
   expect(device.reported).toEqual([]);
 }
 
@@ -112,6 +112,16 @@ test('a Stop sharing that is still queued is sent on signing out', async () => {
   await phone.signOut();
   await clock.pass();
   expect(api.linksOf(job)).toEqual(['ended']);
+});
+
+test('after a sign-out with no signal, the link is ended at the next sign-in', async () => {
+  const day = await onTheRoad();
+  day.api.disrupt(/./, unreachable);
+  await day.phone.signOut();
+  await day.clock.pass(MINUTE);
+  day.api.heal();
+  await day.phone.signIn(day.engineer);
+  await expectSharingOver(day);
 });
 
 test('Stop sharing works on a full phone', async () => {

@@ -3,7 +3,6 @@ import {
   usualMessage,
   type ErrorCode,
   type ErrorReply,
-  type FieldMessages,
 } from '@fluebook/contract';
 import { DeviceFault } from '../device';
 
@@ -20,7 +19,6 @@ export class Unreachable extends Error {
 /** Our API's own answer that a request did not succeed. */
 export class ApiError extends Error {
   readonly code: string;
-  readonly fields?: FieldMessages;
 
   constructor(
     readonly status: number,
@@ -33,7 +31,6 @@ export class ApiError extends Error {
         : reply.message,
     );
     this.code = reply.code;
-    this.fields = reply.fields;
   }
 }
 

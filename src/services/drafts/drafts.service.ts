@@ -20,13 +20,15 @@ interface DraftKind<Values> {
   title: string;
   textOf(values: Values): string;
   photoOf?(values: Values): Photo | null;
-  /** Whether its form can still be opened. */
+  /** Whether the job's own next steps will still lead to its form. */
   isOpen(job: Job, visit: Visit): boolean;
 }
 
 /** What was typed for a job that has since gone, or been finished some other way. */
 export interface StrandedDraft {
   key: string;
+  /** Absent if the job has gone. */
+  jobId?: string;
   title: string;
   jobLabel?: string;
   text: string;
@@ -106,6 +108,7 @@ function openKind<Values>(
             return [
               {
                 key: `${shelfName}/${jobId}`,
+                jobId: job?.id,
                 title,
                 jobLabel,
                 text: kind.textOf(values),
@@ -129,7 +132,7 @@ export function openDrafts(storage: EngineerStorage, sync: Sync) {
       schema: reportDraftSchema,
       title: 'Visit report',
       textOf: reportText,
-      isOpen: job => job.status !== 'completed',
+      isOpen: job => !isClosed(job.status),
     }),
     noAccess: openKind<NoAccessDraft>(storage, sync, {
       shelfName: 'no-access-drafts',
@@ -144,7 +147,7 @@ export function openDrafts(storage: EngineerStorage, sync: Sync) {
       schema: recordDraftSchema,
       title: 'Gas safety record',
       textOf: recordText,
-      isOpen: (_job, visit) => !visit.certificate,
+      isOpen: (job, visit) => job.status === 'completed' && !visit.certificate,
     }),
   };
   const lists = Object.values(kinds).map(kind => kind.stranded);

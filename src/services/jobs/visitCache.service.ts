@@ -9,6 +9,7 @@ import { oneAtATime } from '../timing';
 export function openVisitCache(storage: EngineerStorage, line: EngineerLine) {
   const shelf = storage.shelf('cache', 'visits', visitSchema);
   const inTurn = oneAtATime();
+  const prefetchInTurn = oneAtATime();
   const prefetched = new Set<string>();
   const get = (jobId: string) => shelf.get(jobId) ?? emptyVisit;
 
@@ -37,7 +38,9 @@ export function openVisitCache(storage: EngineerStorage, line: EngineerLine) {
     prefetch(jobId: string) {
       if (!prefetched.has(jobId)) {
         prefetched.add(jobId);
-        refresh(jobId).catch(() => prefetched.delete(jobId));
+        prefetchInTurn(() => refresh(jobId)).catch(() =>
+          prefetched.delete(jobId),
+        );
       }
     },
 

@@ -1,4 +1,5 @@
 import { emptyVisit, enforce, postcodeText } from '@fluebook/contract';
+import { isAfter, subDays } from 'date-fns';
 import { isHealthy } from '../api/endpoints/health.api';
 import { openJobCache } from '../jobs/jobCache.service';
 import { jobsWith, visitsWith } from '../jobs/overlay';
@@ -34,7 +35,7 @@ export function openSync({
   serverTime,
   report,
 }: WorkTools) {
-  const cache = openJobCache(storage, line, clock, prefetchVisit);
+  const cache = openJobCache(storage, line, clock, prefetchVisits);
   const visitCache = openVisitCache(storage, line);
   const shelf = storage.shelf('work', 'queue', storedEntrySchema);
   const queue = openQueue(shelf, Object.values(kinds), jobId => ({
@@ -69,12 +70,16 @@ export function openSync({
   });
 
   /** A visit begun on another phone, or before a sign-out, must be here when the signal isn't. */
-  function prefetchVisit() {
-    const onSite = [...cache.jobs.get().values()].find(
-      job => job.status === 'on_site',
-    );
-    if (onSite) {
-      visitCache.prefetch(onSite.id);
+  function prefetchVisits() {
+    const yesterday = subDays(serverTime(), 1);
+    for (const { id, status, closedAt } of cache.jobs.get().values()) {
+      const mayNeedRecord =
+        status === 'completed' &&
+        isAfter(closedAt ?? 0, yesterday) &&
+        !visitCache.visits.get().has(id);
+      if (status === 'on_site' || mayNeedRecord) {
+        visitCache.prefetch(id);
+      }
     }
   }
 
@@ -121,7 +126,7 @@ export function openSync({
   cache.jobs.subscribe(() => {
     sender.drain();
     visitCache.keepOnly(cache.get);
-    prefetchVisit();
+    prefetchVisits();
   });
 
   return {

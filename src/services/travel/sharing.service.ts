@@ -49,8 +49,7 @@ export function openSharing(
   const queuedStops = () =>
     sync.queue.entries
       .get()
-      .map(entry => entry.change)
-      .filter(({ kind }) => kind === stopSharingChange.kind);
+      .filter(({ change }) => change.kind === stopSharingChange.kind);
 
   function halt() {
     running.forEach(stop => stop());
@@ -67,9 +66,9 @@ export function openSharing(
   }
 
   /** A phone too full to queue the request can still send it. */
-  async function endLink(current: Share) {
+  async function endLink(current: Share, send = line.send) {
     const stop = stopSharingChange(current);
-    await sync.save(stop).catch(() => stop.deliver({ send: line.send, files }));
+    await sync.save(stop).catch(() => stop.deliver({ send, files }));
   }
 
   /** The share is forgotten last, so that a kill leaves no link open that the phone doesn't know of. */
@@ -222,7 +221,7 @@ export function openSharing(
       }
       const { key } = stopSharingChange(stored);
       const wanted =
-        queuedStops().every(stop => stop.key !== key) &&
+        queuedStops().every(stop => stop.change.key !== key) &&
         (await device.locator.isAllowed());
       if (stored === interrupted && line.isSignedIn()) {
         await (wanted ? run(stored) : withdraw(stored));
@@ -231,15 +230,16 @@ export function openSharing(
 
     stop: halt,
 
+    /** With no signal, the link is ended at this engineer's next sign-in. */
     async takeLeave(send: Send) {
       const stored = shelf.get(KEY);
-      const stops = [
-        ...queuedStops(),
-        ...(stored ? [stopSharingChange(stored)] : []),
-      ];
-      await Promise.allSettled(
-        stops.map(stop => stop.deliver({ send, files })),
-      );
+      if (stored) {
+        await endLink(stored, send);
+      }
+      for (const entry of queuedStops()) {
+        await entry.change.deliver({ send, files });
+        await sync.queue.acknowledge(entry);
+      }
     },
   };
 }

@@ -17,6 +17,7 @@ export function useProfile() {
   return {
     ...account,
     unsent,
+    listed: unsent + useObserved(work.drafts.stranded).length,
     openQueue: () => navigation.navigate('SyncQueue'),
     askToSignOut: () => (unsent > 0 ? setWarning(true) : signOut()),
     warning: warning && { confirm: signOut, cancel: () => setWarning(false) },

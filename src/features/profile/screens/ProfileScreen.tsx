@@ -18,10 +18,17 @@ import { RegistrationNotice } from '../components/RegistrationNotice';
 import { useProfile } from '../hooks/useProfile';
 
 export function ProfileScreen() {
-  const { engineer, company, unsent, openQueue, askToSignOut, warning } =
-    useProfile();
-  const backlog = unsent
-    ? counted(unsent, 'unsent change', 'unsent changes')
+  const {
+    engineer,
+    company,
+    unsent,
+    listed,
+    openQueue,
+    askToSignOut,
+    warning,
+  } = useProfile();
+  const backlog = listed
+    ? counted(listed, 'unsent change', 'unsent changes')
     : 'Nothing to send';
 
   return (
@@ -47,7 +54,7 @@ export function ProfileScreen() {
         label={`Sync queue, ${backlog}`}
         onPress={openQueue}
         aside={
-          <Tag tone={unsent ? 'warning' : 'success'} label={String(unsent)} />
+          <Tag tone={listed ? 'warning' : 'success'} label={String(listed)} />
         }
       >
         <Copy kind="heading">Sync queue</Copy>

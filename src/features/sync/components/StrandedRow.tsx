@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { StrandedDraft } from '../../../services/drafts/drafts.service';
 import { Beside } from '../../../shared/components/layout';
@@ -11,6 +12,8 @@ import {
 import { Picture } from '../../photos';
 
 export function StrandedRow({ draft }: { draft: StrandedDraft }) {
+  const navigation = useNavigation();
+  const { jobId } = draft;
   const [asking, setAsking] = useState(false);
 
   return (
@@ -26,6 +29,14 @@ export function StrandedRow({ draft }: { draft: StrandedDraft }) {
       {draft.photo && (
         <Picture id={draft.photo.id} label="Its photo" height={160} />
       )}
+      {jobId ? (
+        <ActionButton
+          label="Open the job"
+          onPress={() =>
+            navigation.navigate('JobDetail', { jobId }, { pop: true })
+          }
+        />
+      ) : null}
       <ActionButton
         label="Discard"
         look="danger"
