@@ -1,6 +1,6 @@
 import haversine from 'haversine-distance';
 import { z } from 'zod';
-import { idSchema, instantSchema, pointSchema, type Point } from './fields';
+import { idSchema, pointSchema, type Point } from './fields';
 
 export const sharingRules = {
   positionEveryMs: 15_000,

@@ -1,6 +1,5 @@
 import {
   enforce,
-  Refusal,
   refusePhoto,
   storageKeyOf,
   type Photo,
