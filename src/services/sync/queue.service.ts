@@ -41,15 +41,17 @@ export function openQueue(
     some.filter(entry => shelf.get(entry.change.key)?.seq === entry.seq);
 
   const dependantsOf = (some: readonly QueueEntry[], ties?: typeof needsOnly) =>
-    entries
-      .get()
-      .filter(
-        heldUpBy(
-          entry => some.some(({ seq }) => seq === entry.seq),
-          landedFor,
-          ties,
-        ),
-      );
+    some.length === 0
+      ? []
+      : entries
+          .get()
+          .filter(
+            heldUpBy(
+              entry => some.some(({ seq }) => seq === entry.seq),
+              landedFor,
+              ties,
+            ),
+          );
 
   async function setProgress(some: readonly QueueEntry[], progress: Progress) {
     const changed = new Map(
