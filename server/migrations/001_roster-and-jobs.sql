@@ -83,8 +83,9 @@ create table job (
 );
 create unique index one_active_job_per_engineer on job (engineer_id)
   where status in ('travelling', 'on_site');
--- One range of this index is the job list, however long the engineer's history.
-create index job_list on job (engineer_id, coalesce(closed_at, 'infinity'));
+-- Two ranges of this index are the job list, however long the engineer's history.
+-- Under row rules PostgreSQL would not search an index on a COALESCE of the column.
+create index job_list on job (engineer_id, closed_at);
 create index on job (customer_id, engineer_id);
 
 create table job_event (

@@ -28,7 +28,10 @@ export async function until(check, what = 'a condition', seconds = 30) {
 /** All that a server needs around it: a migrated database, an inbox and a media folder. */
 export async function prepareGround({ smtp = {} } = {}) {
   const postgres = await createTestDatabase();
-  await migrate(postgres.url);
+  await migrate(postgres.url).catch(async error => {
+    await postgres.drop();
+    throw error;
+  });
   const database = openDatabase(postgres.url);
   const office = await openOffice(postgres.url);
   const inbox = await startInbox(smtp);

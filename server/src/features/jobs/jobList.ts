@@ -15,7 +15,7 @@ export async function jobListJson(sql: Sql): Promise<string> {
              window_end as "windowEnd", office_notes as "officeNotes", status,
              created_at as "createdAt", updated_at as "updatedAt", closed_at as "closedAt",
              (select person from (
-                select id, full_name as "fullName", phone, nullif(email_key(email), '') as email,
+                select id, full_name as "fullName", phone, mail_address(email) as email,
                   address_line1 as "addressLine1", address_line2 as "addressLine2",
                   town, postcode, lat, lng
                 from customer where id = job.customer_id
@@ -23,7 +23,7 @@ export async function jobListJson(sql: Sql): Promise<string> {
              array(select appliance from (
                 select id, location, type, make, model, flue_type as "flueType"
                 from customer_appliance where customer_id = job.customer_id
-                order by location, id
+                order by location, type, id
               ) appliance) as appliances,
              array(select move from (
                 select id, job_id as "jobId", from_status as "fromStatus",
