@@ -8,13 +8,24 @@ function overlay<T>(
 ) {
   // What nothing new has touched stays the same object, so it isn't redrawn.
   const applied = new WeakMap<Change, { before: T; after: T }>();
+  // A queue that has only grown carries on from its last result.
+  const latest = new WeakMap<
+    object,
+    { changes: readonly Change[]; result: ReadonlyMap<string, T> }
+  >();
 
   return (
     items: ReadonlyMap<string, T>,
     changes: readonly Change[],
   ): ReadonlyMap<string, T> => {
-    const result = new Map(items);
-    for (const change of changes) {
+    const last = latest.get(items);
+    const done = last?.changes.every(
+      (change, index) => change === changes[index],
+    )
+      ? last
+      : { changes: [], result: items };
+    const result = new Map(done.result);
+    for (const change of changes.slice(done.changes.length)) {
       const effect = effectOf(change);
       const before =
         effect && change.jobId && (result.get(change.jobId) ?? ifAbsent);
@@ -27,6 +38,7 @@ function overlay<T>(
         result.set(change.jobId, step.after);
       }
     }
+    latest.set(items, { changes, result });
     return result;
   };
 }

@@ -23,6 +23,25 @@ export interface QueueEntry extends z.infer<typeof progressSchema> {
   change: Change;
 }
 
+/** Written out, since objects made by spreading share no shape, which makes a long queue slow to walk. */
+export const toEntry = ({
+  change,
+  seq,
+  savedAt,
+  jobLabel,
+  state,
+  failures,
+  problem,
+}: QueueEntry): QueueEntry => ({
+  change,
+  seq,
+  savedAt,
+  jobLabel,
+  state,
+  failures,
+  problem,
+});
+
 export const toStored = ({ change, ...progress }: QueueEntry): StoredEntry => ({
   ...progress,
   kind: change.kind,
@@ -37,7 +56,7 @@ export function reviveEntries(
   const entries = [...stored].flatMap(({ kind, payload, ...progress }) => {
     try {
       const change = kinds.find(known => known.kind === kind)?.from(payload);
-      return change ? [{ ...progress, change }] : [];
+      return change ? [toEntry({ ...progress, change })] : [];
     } catch {
       return [];
     }

@@ -5,6 +5,7 @@ import type { ChangeKind } from './change';
 import { heldUpBy, needsOnly, type LandedFor } from './dependencies';
 import {
   reviveEntries,
+  toEntry,
   toStored,
   urgentFirst,
   type QueueEntry,
@@ -55,7 +56,10 @@ export function openQueue(
 
   async function setProgress(some: readonly QueueEntry[], progress: Progress) {
     const changed = new Map(
-      stillQueued(some).map(entry => [entry.seq, { ...entry, ...progress }]),
+      stillQueued(some).map(entry => [
+        entry.seq,
+        toEntry({ ...entry, ...progress }),
+      ]),
     );
     // The change itself is on disk already, so a full phone must not stall the queue.
     await write([...changed.values()]).catch(() => {});
@@ -97,11 +101,7 @@ export function openQueue(
         const tail = [
           ...added,
           ...[...followers].filter(entry => !isReplaced(entry)),
-        ].map(entry => ({
-          ...entry,
-          ...fresh,
-          seq: ++lastSeq,
-        }));
+        ].map(entry => toEntry({ ...entry, ...fresh, seq: ++lastSeq }));
         await write(tail);
         const kept = entries
           .get()

@@ -23,6 +23,18 @@ export interface UnsentChange extends QueueEntry {
 export const needsAttention = ({ standing }: UnsentChange) =>
   standing === 'failed' || standing === 'rejected';
 
+const listed = new WeakMap<QueueEntry, UnsentChange>();
+
+/** The same object for as long as nothing about it changes. */
+function withStanding(entry: QueueEntry, standing: Standing): UnsentChange {
+  let unsent = listed.get(entry);
+  if (unsent?.standing !== standing) {
+    unsent = { ...entry, standing };
+    listed.set(entry, unsent);
+  }
+  return unsent;
+}
+
 type DeliveryListener = (change: Change, reply: unknown) => Promise<void>;
 
 /** The one path that a change takes, online or not: rule, disk, screen, server. */
@@ -147,14 +159,14 @@ export function openSync({
       [queue.entries, cache.jobs, visitCache.visits],
       (): ReadonlyMap<string, UnsentChange> => {
         const held = queue.held();
-        return new Map(
-          queue.entries
-            .get()
-            .map(entry => [
-              entry.change.key,
-              { ...entry, standing: held.has(entry) ? 'held' : entry.state },
-            ]),
-        );
+        const byKey = new Map<string, UnsentChange>();
+        for (const entry of queue.entries.get()) {
+          byKey.set(
+            entry.change.key,
+            withStanding(entry, held.has(entry) ? 'held' : entry.state),
+          );
+        }
+        return byKey;
       },
     ),
 
