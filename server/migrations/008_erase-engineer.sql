@@ -19,9 +19,12 @@ begin
   delete from tracking_session where engineer_id = erased;
 
   with moves as (
-    update job_event set lat = null, lng = null where engineer_id = erased returning id
+    update job_event set lat = null, lng = null where engineer_id = erased returning id, job_id
+  ), their_jobs as (
+    -- The server takes an unchanged job to have unchanged events.
+    update job set updated_at = now() where id in (select job_id from moves)
   )
-  update no_access_log set lat = null, lng = null where id in (table moves);
+  update no_access_log set lat = null, lng = null where id in (select id from moves);
 
   update deletion_request set state = 'done', reason = null where engineer_id = erased;
 end $$;

@@ -41,7 +41,11 @@ test('erasing an engineer removes their contact details, credentials and positio
     `${engineer.email}|900777|53\\.8123|Moving abroad`,
   );
   expect(await wholeDatabase()).toMatch(personal);
+  const colleaguesList = async () =>
+    JSON.stringify((await colleague.api.get('/jobs')).body);
+  expect(await colleaguesList()).toMatch(personal);
   await erase(engineer.id);
+  expect(await colleaguesList()).not.toMatch(personal);
   await erase(engineer.id);
 
   expect(await wholeDatabase()).not.toMatch(personal);

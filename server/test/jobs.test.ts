@@ -103,3 +103,19 @@ test.each([
     ).rejects.toThrow(constraint);
   },
 );
+
+test.each([
+  `update job set purpose = 'Changed' where customer_id = $1`,
+  `update customer set phone = 'Changed' where id = $1`,
+  `update customer_appliance set make = 'Changed' where customer_id = $1`,
+  `insert into customer_appliance (customer_id, location, type) values ($1, 'Loft', 'Boiler')`,
+  'delete from customer_appliance where customer_id = $1',
+  'delete from job where customer_id = $1',
+])('the very next list shows: %s', async statement => {
+  const { api, job } = await stack.engineerWithJob();
+  const list = async () => (await api.get('/jobs')).body;
+  const before = await list();
+  expect(await list()).toEqual(before);
+  await stack.office.sql(statement, [job.customerId]);
+  expect(await list()).not.toEqual(before);
+});
