@@ -14,6 +14,8 @@ export interface Database {
   transaction<T>(work: Work<T>): Promise<T>;
   /** One transaction as `fluebook_engineer`, under that engineer's row rules. */
   asEngineer<T>(engineerId: string, work: Work<T>): Promise<T>;
+  /** The same with a transaction for each statement, which takes one round trip and not three. */
+  sqlAsEngineer(engineerId: string): Sql;
   close(): Promise<void>;
 }
 
@@ -77,6 +79,12 @@ function sqlOn(client: pg.PoolClient): Sql {
   };
 }
 
+const becomeEngineer = (sql: Sql, engineerId: string) =>
+  sql(
+    `select set_config('role', 'fluebook_engineer', true), set_config('app.engineer_id', $1, true)`,
+    [engineerId],
+  );
+
 export function openDatabase(connectionString: string): Database {
   const pool = createPool({ connectionString, types, pipeline: true });
 
@@ -114,13 +122,20 @@ export function openDatabase(connectionString: string): Database {
     sql: (text, values) => connected(sql => sql(text, values)),
     transaction,
     asEngineer: (engineerId, work) =>
-      transaction(work, sql =>
-        sql(
-          `select set_config('role', 'fluebook_engineer', true),
-                  set_config('app.engineer_id', $1, true)`,
-          [engineerId],
-        ),
-      ),
+      transaction(work, sql => becomeEngineer(sql, engineerId)),
+    sqlAsEngineer:
+      engineerId =>
+      <Row extends object>(text: string, values?: unknown[]) =>
+        connected(async sql => {
+          // After a failure the rest fail too, and the commit rolls back.
+          const [, , rows] = await Promise.all([
+            sql('begin'),
+            becomeEngineer(sql, engineerId),
+            sql<Row>(text, values),
+            sql('commit'),
+          ]);
+          return rows;
+        }),
     close: () => pool.end(),
   };
 }

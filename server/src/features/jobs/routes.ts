@@ -7,7 +7,7 @@ import { completeReport } from '../visit/report';
 import { jobListJson } from './jobList';
 import { hasMove, holdJob, moveJob } from './moves';
 
-export const jobRoutes: Routes = async app => {
+export const jobRoutes: Routes = async (app, { context: { database } }) => {
   app.get(
     '/jobs',
     {
@@ -19,7 +19,7 @@ export const jobRoutes: Routes = async app => {
     async (request, reply: FastifyReply) =>
       reply
         .type('application/json; charset=utf-8')
-        .send(await request.asEngineer(jobListJson)),
+        .send(await jobListJson(database.sqlAsEngineer(request.engineerId))),
   );
 
   app.post(
