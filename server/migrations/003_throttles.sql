@@ -70,6 +70,15 @@ begin
   end if;
 end $$;
 
+-- Takes a right password off the counts, and ends the account's run of failures.
+create function auth.refund_attempt(attempt bigint, for_engineer uuid) returns void
+language plpgsql as $$
+begin
+  delete from auth.sign_in_attempt where id = attempt;
+  update auth.sign_in_attempt set engineer_id = null
+  where engineer_id = for_engineer and failed_at <= now();
+end $$;
+
 create table auth.reset_traffic (
   source text primary key,
   requests integer not null default 1,

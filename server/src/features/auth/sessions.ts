@@ -2,6 +2,7 @@ import { Refusal, type Account, type Grant } from '@fluebook/contract';
 import type { ServerContext } from '../../context';
 import type { Sql } from '../../database/database';
 import { companyOf } from '../../settings';
+import type { Attempt } from './throttle';
 import { digestOf, newToken } from './tokens';
 
 type SessionAccount = Omit<Account, 'company'>;
@@ -23,8 +24,7 @@ const newTokens = () => ({ accessToken: newToken(), refreshToken: newToken() });
  */
 export async function openSession(
   { database, settings }: ServerContext,
-  engineerId: string,
-  passwordHash: string,
+  { id: attemptId, engineerId, passwordHash }: Attempt,
 ): Promise<Grant | null> {
   const tokens = newTokens();
   const [account] = await database.sql<SessionAccount>(
@@ -39,7 +39,8 @@ export async function openSession(
        insert into auth.token_pair (session_id, refresh_digest, access_digest, access_ends_at)
        select id, $3, $4, now() + make_interval(secs => $5) from session
      )
-     select ${ACCOUNT_COLUMNS} from session join engineer on engineer.id = engineer_id`,
+     select ${ACCOUNT_COLUMNS}
+     from session join engineer on engineer.id = engineer_id, auth.refund_attempt($8, engineer_id)`,
     [
       engineerId,
       passwordHash,
@@ -48,6 +49,7 @@ export async function openSession(
       settings.ACCESS_TOKEN_SECONDS,
       settings.SESSION_IDLE_SECONDS,
       settings.SESSION_MAX_SECONDS,
+      attemptId,
     ],
   );
   return account

@@ -2,7 +2,7 @@ import { Refusal, type Credentials, type Grant } from '@fluebook/contract';
 import type { ServerContext } from '../../context';
 import { passwordMatches } from './passwords';
 import { openSession } from './sessions';
-import { beginAttempt, recordFailure, recordSuccess } from './throttle';
+import { beginAttempt, recordFailure } from './throttle';
 
 export async function signIn(
   context: ServerContext,
@@ -17,12 +17,11 @@ export async function signIn(
     engineerId &&
     passwordHash &&
     (await passwordMatches(passwordHash, password)) &&
-    (await openSession(context, engineerId, passwordHash));
+    (await openSession(context, attempt));
 
   if (!grant) {
     await recordFailure(sql, attempt);
     throw new Refusal(engineerId ? 'wrong_password' : 'not_on_roster');
   }
-  await recordSuccess(sql, attempt);
   return grant;
 }

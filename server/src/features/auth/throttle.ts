@@ -52,15 +52,6 @@ export const recordFailure = (sql: Sql, attempt: Attempt) =>
     attempt.id,
   ]);
 
-/** Takes the attempt off the counts, and ends the account's run of failures. */
-export const recordSuccess = (sql: Sql, attempt: Attempt) =>
-  sql(
-    `with refund as (delete from auth.sign_in_attempt where id = $1)
-     update auth.sign_in_attempt set engineer_id = null
-     where engineer_id = $2 and id <> $1 and failed_at <= now()`,
-    [attempt.id, attempt.engineerId],
-  );
-
 /** The counts against sources stay: they are not this account's to clear. */
 export const clearAccountThrottles = (sql: Sql, engineerId: string) =>
   sql(
