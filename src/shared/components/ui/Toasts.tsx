@@ -45,7 +45,9 @@ const useStyles = themed(palette =>
     card: {
       alignSelf: 'stretch',
       marginHorizontal: gap[16],
-      borderRadius: corner.control,
+      borderWidth: 1,
+      borderColor: palette.outline,
+      borderRadius: corner.control + 1,
       boxShadow: palette.shadow,
     },
   }),
